@@ -1,0 +1,169 @@
+import {getTranslation} from '../../logic/localization/localization';
+import {createSlice} from '../store/createSlice';
+import {createRecordSet} from './recordSet';
+import {RECORD_TYPE_NAMES} from './recordTypes';
+import {createWriteQueue} from './writeQueue';
+
+const OWNER_KEY = 'records/owner';
+const CLOCK_OFFSET_KEY = 'records/clockOffsetMs';
+
+// A smaller change in the measured offset is network latency, not clock error.
+const CLOCK_OFFSET_TOLERANCE_MS = 5000;
+
+// The anonymous prefix is constant, so those records survive a corrupt owner.
+function getKeyPrefix({userKey, isAnonymous}) {
+  return isAnonymous ? 'records/anonymous/' : `records/account/${userKey}/`;
+}
+
+/**
+ * Holds the learner's completions, follows, progress entries and bookmarks.
+ * They belong to one owner: an account, or a device uuid when anonymous.
+ */
+export function createRecordsController({store, services, storage, snackbar}) {
+  const writeQueue = createWriteQueue({
+    storage,
+    onFailure: () =>
+      snackbar.show({message: getTranslation('account.records.writeFailed')}),
+  });
+  const saveListeners = new Set();
+  let clockOffsetMs = 0;
+  let owner = {userKey: null, isAnonymous: true};
+  let recordSet = createOwnerRecordSet(owner);
+  let loading;
+  const slice = createSlice(store, 'records', getState());
+
+  function getState() {
+    return {
+      ...owner,
+      ...Object.fromEntries(
+        RECORD_TYPE_NAMES.map((type) => [type, recordSet.getRecords(type)]),
+      ),
+      unsentCount: recordSet.getUnsentCount(),
+      lastSyncedAt: recordSet.getCheckpoint().lastSyncedAt,
+    };
+  }
+
+  function createOwnerRecordSet(setOwner) {
+    const createdSet = createRecordSet({
+      keyPrefix: getKeyPrefix(setOwner),
+      storage,
+      writeQueue,
+      createUuid: () => services.createUuid(),
+      getServerTimeMs: () => services.clock.now() + clockOffsetMs,
+      onChange: () => {
+        if (createdSet === recordSet) {
+          slice.set(getState());
+        }
+      },
+    });
+    return createdSet;
+  }
+
+  function createAnonymousOwner() {
+    return {userKey: services.createUuid(), isAnonymous: true};
+  }
+
+  function setOwner(nextOwner, nextRecordSet) {
+    owner = nextOwner;
+    recordSet = nextRecordSet;
+    writeQueue.enqueue(OWNER_KEY, () => owner);
+    slice.set(getState());
+  }
+
+  async function loadOwnerRecords() {
+    const stored = await storage
+      .readMany([OWNER_KEY, CLOCK_OFFSET_KEY])
+      .catch(() => ({}));
+    clockOffsetMs = Number(stored[CLOCK_OFFSET_KEY]) || 0;
+    if (stored[OWNER_KEY]?.userKey) {
+      owner = stored[OWNER_KEY];
+      recordSet = createOwnerRecordSet(owner);
+    } else {
+      setOwner(createAnonymousOwner(), recordSet);
+    }
+    await recordSet.loadForFirstRender();
+  }
+
+  function load() {
+    loading ??= loadOwnerRecords();
+    return loading;
+  }
+
+  /** Resolves when progress entries and bookmarks are in the store too. */
+  async function waitUntilLoaded() {
+    await load();
+    await recordSet.loadAll();
+  }
+
+  /**
+   * Stamps `updated_at` and updates the store synchronously.
+   *
+   * @returns {Promise<boolean>} Whether the write succeeded. A failed write is
+   *   shown to the learner and retried.
+   */
+  function save(type, recordOrRecords) {
+    recordSet.save(type, [recordOrRecords].flat());
+    saveListeners.forEach((listener) => listener(type));
+    return writeQueue.flush();
+  }
+
+  /** Calls `listener(type)` after each save. Returns the unsubscribe function. */
+  function onSave(listener) {
+    saveListeners.add(listener);
+    return () => saveListeners.delete(listener);
+  }
+
+  /** Makes later stamps follow the server's clock instead of the device's. */
+  function setServerTime(serverTime) {
+    const offsetMs = Date.parse(serverTime) - services.clock.now();
+    if (Math.abs(offsetMs - clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) {
+      clockOffsetMs = offsetMs;
+      writeQueue.enqueue(CLOCK_OFFSET_KEY, () => clockOffsetMs);
+    }
+  }
+
+  /**
+   * Makes `userKey` the owner. Anonymous records move into that account.
+   * Another account's records stay in storage until it signs in again.
+   */
+  async function switchToAccount(userKey) {
+    await waitUntilLoaded();
+    if (userKey === owner.userKey) {
+      return;
+    }
+    const accountOwner = {userKey, isAnonymous: false};
+    const accountSet = createOwnerRecordSet(accountOwner);
+    await accountSet.loadAll();
+    if (owner.isAnonymous) {
+      accountSet.adopt(recordSet);
+    }
+    setOwner(accountOwner, accountSet);
+    await writeQueue.flush();
+  }
+
+  /** Removes the owner's records from the device and becomes anonymous. */
+  async function removeOwnerRecords() {
+    await waitUntilLoaded();
+    const keyPrefix = getKeyPrefix(owner);
+    const anonymousOwner = createAnonymousOwner();
+    const anonymousSet = createOwnerRecordSet(anonymousOwner);
+    await anonymousSet.loadAll();
+    setOwner(anonymousOwner, anonymousSet);
+    await writeQueue.removeByPrefix(keyPrefix);
+    await writeQueue.flush();
+  }
+
+  return {
+    load,
+    start: waitUntilLoaded,
+    stop: writeQueue.stop,
+    waitUntilLoaded,
+    save,
+    onSave,
+    flush: writeQueue.flush,
+    setServerTime,
+    switchToAccount,
+    removeOwnerRecords,
+    getRecordSet: () => recordSet,
+  };
+}
