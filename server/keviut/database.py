@@ -1,0 +1,72 @@
+"""The PostgreSQL engine, the declarative base and transaction scopes."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import datetime
+from functools import cache
+from typing import Annotated, Any, ClassVar
+
+from fastapi import Depends
+from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from keviut.settings import get_settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 15
+AFTER_COMMIT_KEY = "after_commit_callbacks"
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "%(table_name)s_pkey",
+            "fk": "%(table_name)s_%(column_0_N_name)s_fkey",
+            "uq": "%(table_name)s_%(column_0_N_name)s_key",
+            "ix": "%(table_name)s_%(column_0_N_name)s_idx",
+            "ck": "%(table_name)s_%(constraint_name)s_check",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+def get_database_url() -> URL:
+    return make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
+
+
+@cache
+def get_engine() -> AsyncEngine:
+    return create_async_engine(
+        get_database_url(),
+        pool_size=get_settings().database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Parameters include e-mail addresses, which must not appear in logged exceptions.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    )
+
+
+def call_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:
+    """Await `callback` once the `open_transaction` block of `session` has committed."""
+    session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+
+
+@asynccontextmanager
+async def open_transaction() -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits on normal exit and rolls back on an exception."""
+    async with AsyncSession(get_engine(), expire_on_commit=False) as session:
+        yield session
+        await session.commit()
+    for callback in session.info.get(AFTER_COMMIT_KEY, ()):
+        await callback()
+
+
+async def provide_session() -> AsyncIterator[AsyncSession]:
+    async with open_transaction() as session:
+        yield session
+
+
+# The function scope commits before the response is sent, so a failed commit is an error response.
+DatabaseSession = Annotated[AsyncSession, Depends(provide_session, scope="function")]
