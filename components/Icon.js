@@ -1,0 +1,18 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+
+import {useTheme} from './theme';
+
+/** A decorative Material Design icon. `color` is a token name. */
+export default function Icon({name, size = 24, color = 'text', style}) {
+  const {colors} = useTheme();
+
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import {createSlice} from '../store/store';
+
+/** Lets code outside React open a page; navigation consumes the request. */
+export function createPageRequestsController({store}) {
+  const slice = createSlice(store, 'pageRequests', {request: null});
+
+  return {
+    open: (pageName, params) => slice.set({request: {pageName, params}}),
+    clear: () => slice.set({request: null}),
+  };
+}
