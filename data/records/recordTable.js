@@ -32,6 +32,7 @@ export function createRecordTable({
   const partitionsById = new Map();
   const unsentIds = new Set();
   let records = new Map();
+  let firstOpenIndex = 0;
 
   /** @returns {Entry | undefined} */
   function getEntry(id) {
@@ -55,11 +56,11 @@ export function createRecordTable({
     return partition;
   }
 
-  function getPartitionWithRoom() {
-    return (
-      partitions.find((partition) => partition.entries.size < partitionSize) ??
-      addPartition(keyPrefix + createUuid())
-    );
+  function getOpenPartition() {
+    while (partitions[firstOpenIndex]?.entries.size >= partitionSize) {
+      firstOpenIndex += 1;
+    }
+    return partitions[firstOpenIndex] ?? addPartition(keyPrefix + createUuid());
   }
 
   function enqueueWrite(partition) {
@@ -138,7 +139,7 @@ export function createRecordTable({
     const changedPartitions = new Set();
     for (const entry of entries) {
       const partition =
-        partitionsById.get(entry.record.id) ?? getPartitionWithRoom();
+        partitionsById.get(entry.record.id) ?? getOpenPartition();
       setEntry(partition, entry);
       changedPartitions.add(partition);
     }

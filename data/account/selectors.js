@@ -1,0 +1,7 @@
+export function selectAccountStatus(state) {
+  return state.account.status;
+}
+
+export function selectIsSignedIn(state) {
+  return state.account.status === 'signedIn';
+}
