@@ -64,8 +64,7 @@ def create_api() -> FastAPI:
         lifespan=manage_connections,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     register_error_handlers(app)
     for router in (

@@ -1,3 +1,57 @@
-from fastapi import APIRouter
+"""The read-only audit log."""
 
-router = APIRouter()
+from datetime import datetime
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Query
+from pydantic import BaseModel, Field
+from sqlalchemy import select
+
+from keviut.admin.listing import ListQuery, Page, fetch_page, get_or_raise
+from keviut.admin.models import AuditEntry
+from keviut.database import DatabaseSession
+
+router = APIRouter(prefix="/audit-entries")
+
+
+class AuditEntryItem(BaseModel):
+    id: int
+    created_at: datetime
+    editor_email: str | None
+    action: str
+    resource: str
+    resource_id: str | None
+    label: str
+    details: dict[str, Any]
+
+
+class AuditEntryQuery(ListQuery):
+    action: str | None = Field(default=None, max_length=50)
+    resource: str | None = Field(default=None, max_length=50)
+    resource_id: str | None = Field(default=None, max_length=50)
+
+
+@router.get("")
+async def list_audit_entries(
+    query: Annotated[AuditEntryQuery, Query()], session: DatabaseSession
+) -> Page[AuditEntryItem]:
+    filters = query.model_dump(include={"action", "resource", "resource_id"}, exclude_none=True)
+    return await fetch_page(
+        session,
+        select(AuditEntry).filter_by(**filters),
+        query,
+        AuditEntryItem,
+        sort_columns={
+            "created_at": AuditEntry.created_at,
+            "editor_email": AuditEntry.editor_email,
+            "action": AuditEntry.action,
+            "resource": AuditEntry.resource,
+        },
+        search_columns=[AuditEntry.label, AuditEntry.editor_email],
+    )
+
+
+@router.get("/{entry_id}")
+async def get_audit_entry(entry_id: int, session: DatabaseSession) -> AuditEntryItem:
+    entry = await get_or_raise(session, AuditEntry, entry_id)
+    return AuditEntryItem.model_validate(entry, from_attributes=True)
