@@ -18,6 +18,8 @@ function createDirectoryPattern(directory) {
 const defaultConfig = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaultConfig, {
+  // babel.config.js compiles the address into the transformed modules.
+  cacheVersion: process.env.KEVIUT_API_URL ?? '',
   resolver: {
     blockList: [
       defaultConfig.resolver.blockList,
