@@ -1,0 +1,164 @@
+import {getDateAtOffset} from '../../logic/calendar';
+import {
+  MAX_BACKDATE_DAYS,
+  findLatestCompletion,
+  getMarkableDates,
+} from '../../logic/completions';
+import {getTranslation} from '../../logic/localization/localization';
+import {selectUnit} from '../catalog/selectors';
+import {selectCompletionsByUnitKey} from './selectors';
+
+/**
+ * Creates and revokes completions. Each action is synchronous, shows a snackbar, and returns `{undo}`,
+ * which affects only the records that the action changed.
+ */
+export function createCompletionsController({
+  store,
+  services,
+  snackbar,
+  analytics,
+  records,
+}) {
+  const {clock} = services;
+
+  // Read from the clock, because the timer that updates `state.device` stops in the background.
+  function getLocalDate() {
+    const nowMs = clock.now();
+    return getDateAtOffset(nowMs, clock.getUtcOffsetMinutes(nowMs));
+  }
+
+  function getTimestamp() {
+    return new Date(clock.now()).toISOString();
+  }
+
+  function getCompletions(unitKey) {
+    return selectCompletionsByUnitKey(store.getState()).get(unitKey) ?? [];
+  }
+
+  function createCompletion(unitKey, studyDate) {
+    return {
+      id: services.createUuid(),
+      unit_key: unitKey,
+      study_date: studyDate,
+      completed: true,
+      completed_at: getTimestamp(),
+    };
+  }
+
+  /** Changes only records that still exist: a sign-out between an action and its undo removes them. */
+  function setCompleted(completions, completed) {
+    const stored = store.getState().records.completions;
+    const changed = completions
+      .filter(({id}) => stored.has(id))
+      .map(({id}) => ({...stored.get(id), completed}));
+    records.save('completions', changed);
+  }
+
+  /** Starts a new listening count, so that time already listened does not complete the unit again. */
+  async function resetListeningCount(unitKey) {
+    await records.waitUntilLoaded();
+    const entries = [...store.getState().records.progressEntries.values()]
+      .filter((entry) => entry.unit_key === unitKey)
+      .map((entry) => ({
+        ...entry,
+        listened_seconds: 0,
+        count_started_at: getTimestamp(),
+      }));
+    if (entries.length > 0) {
+      records.save('progressEntries', entries);
+    }
+  }
+
+  function revoke(completion) {
+    setCompleted([completion], false);
+    resetListeningCount(completion.unit_key);
+  }
+
+  function offerUndo(message, undo) {
+    snackbar.show({
+      message,
+      actionLabel: getTranslation('tracks.undo'),
+      onAction: undo,
+    });
+    return {undo};
+  }
+
+  function reportNoChange(messageKey) {
+    snackbar.show({message: getTranslation(messageKey)});
+    return {undo: () => {}};
+  }
+
+  function formatUnitMessage(unitKey, messageKey) {
+    const title = selectUnit(store.getState(), unitKey)?.title;
+    return [title, getTranslation(messageKey)].filter(Boolean).join(' · ');
+  }
+
+  /** Records a completion; for a unit that already has one, this is a review. */
+  function mark(unitKey, {studyDate = getLocalDate()} = {}) {
+    if (!getMarkableDates(getLocalDate()).includes(studyDate)) {
+      throw new RangeError(
+        `studyDate must be the local date or up to ${MAX_BACKDATE_DAYS} days before it, received ${studyDate}`,
+      );
+    }
+    const isReview = getCompletions(unitKey).length > 0;
+    const completion = createCompletion(unitKey, studyDate);
+    records.save('completions', completion);
+    analytics.track('lesson_complete');
+    const message = formatUnitMessage(
+      unitKey,
+      isReview ? 'tracks.marks.reviewed' : 'tracks.marks.marked',
+    );
+    return offerUndo(message, () => revoke(completion));
+  }
+
+  /** Revokes the unit's latest completion. With `isDatedOnly`, a bulk mark is never the one revoked. */
+  function unmark(unitKey, {isDatedOnly = false} = {}) {
+    const completion = findLatestCompletion(
+      getCompletions(unitKey).filter(
+        ({study_date: studyDate}) => !isDatedOnly || studyDate !== null,
+      ),
+    );
+    if (!completion) {
+      return reportNoChange('tracks.marks.notMarked');
+    }
+    revoke(completion);
+    return offerUndo(formatUnitMessage(unitKey, 'tracks.marks.unmarked'), () =>
+      setCompleted([completion], true),
+    );
+  }
+
+  /** Records an undated completion for each unit that has no completion. */
+  function markBulk(unitKeys) {
+    const completions = [...new Set(unitKeys)]
+      .filter((unitKey) => getCompletions(unitKey).length === 0)
+      .map((unitKey) => createCompletion(unitKey, null));
+    if (completions.length === 0) {
+      return reportNoChange('tracks.marks.nothingToMark');
+    }
+    records.save('completions', completions);
+    const message = getTranslation('tracks.marks.bulkMarked', {
+      count: completions.length,
+    });
+    return offerUndo(message, () => setCompleted(completions, false));
+  }
+
+  /** Revokes the units' undated completions, and keeps the dated ones. */
+  function unmarkBulk(unitKeys) {
+    const completions = [...new Set(unitKeys)]
+      .flatMap(getCompletions)
+      .filter((completion) => completion.study_date === null);
+    if (completions.length === 0) {
+      return reportNoChange('tracks.marks.nothingToUnmark');
+    }
+    setCompleted(completions, false);
+    const unitCount = new Set(
+      completions.map((completion) => completion.unit_key),
+    ).size;
+    const message = getTranslation('tracks.marks.bulkUnmarked', {
+      count: unitCount,
+    });
+    return offerUndo(message, () => setCompleted(completions, true));
+  }
+
+  return {mark, unmark, markBulk, unmarkBulk};
+}
