@@ -13,12 +13,12 @@ import {CoreContext, useCore, useStore} from './data/store/context';
 import RootNavigator from './navigation/RootNavigator';
 
 /** `core` comes from `createCore(services)`, and outlives the views. */
-export default function App({core, navigatorOptions}) {
+export default function App({core, ...navigatorProps}) {
   return (
     <CoreContext value={core}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <AppContent navigatorOptions={navigatorOptions} />
+          <AppContent navigatorProps={navigatorProps} />
         </ThemeProvider>
       </SafeAreaProvider>
     </CoreContext>
@@ -30,7 +30,7 @@ function startCore(core) {
   core.start().catch(console.warn);
 }
 
-function AppContent({navigatorOptions}) {
+function AppContent({navigatorProps}) {
   const core = useCore();
   const {colors, isDark} = useTheme();
   const status = useStore((state) => state.app.status);
@@ -44,7 +44,7 @@ function AppContent({navigatorOptions}) {
       {status === 'error' && <RecoveryView onRetry={() => startCore(core)} />}
       {status === 'ready' && (
         <ErrorBoundary>
-          <RootNavigator navigatorOptions={navigatorOptions} />
+          <RootNavigator {...navigatorProps} />
         </ErrorBoundary>
       )}
     </GestureHandlerRootView>

@@ -43,8 +43,9 @@ const core = createCore({
   WebSocket,
 });
 
-function Root() {
-  return <App core={core} />;
+// On iOS the scene delegate passes the link that launched the app as `initialUrl`.
+function Root({initialUrl}) {
+  return <App core={core} initialUrl={initialUrl} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

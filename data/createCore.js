@@ -21,7 +21,8 @@ import {createSettingsController} from './settings/settingsController';
 import {createSnackbarController} from './snackbar/snackbarController';
 import {migrateStorage} from './storage/migrations';
 import {createStorage} from './storage/storage';
-import {createAppStore, createSlice} from './store/store';
+import {createSlice} from './store/createSlice';
+import {createAppStore} from './store/store';
 import {createSyncController} from './sync/syncController';
 import {createTracksController} from './tracks/tracksController';
 

@@ -34,6 +34,9 @@ export function getNavigateArguments(pageName, params) {
 
 /** Returns `{pageName, params}` for a link that the app handles, or null. */
 export function parseDeepLink(url) {
+  if (/^keviut:\/\/donation\b/.test(url)) {
+    return {pageName: 'DonationResult'};
+  }
   const unitKey = url.match(
     /^keviut:\/\/learn\/([\w/-]+?)\/?(?:[?#].*)?$/,
   )?.[1];

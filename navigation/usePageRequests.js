@@ -1,26 +1,11 @@
 import {useEffect} from 'react';
-import {Linking} from 'react-native';
 
 import {useCore} from '../data/store/context';
-import {getNavigateArguments, parseDeepLink} from '../logic/routes';
+import {getNavigateArguments} from '../logic/routes';
 
 /** Opens the pages that views, controllers and deep links request, once `isReady`. */
 export function usePageRequests(navigationRef, isReady) {
   const {store, pageRequests} = useCore();
-
-  useEffect(() => {
-    function openLink(url) {
-      const link = url && parseDeepLink(url);
-      if (link) {
-        pageRequests.open(link.pageName, link.params);
-      }
-    }
-    Linking.getInitialURL().then(openLink);
-    const subscription = Linking.addEventListener('url', ({url}) =>
-      openLink(url),
-    );
-    return () => subscription.remove();
-  }, [pageRequests]);
 
   useEffect(() => {
     if (!isReady) {

@@ -3,7 +3,7 @@ import {
   getIsraelDate,
   getIsraelUtcOffsetMinutes,
 } from '../../logic/calendar';
-import {createSlice} from '../store/store';
+import {createSlice} from '../store/createSlice';
 
 const MINUTE_MS = 60_000;
 

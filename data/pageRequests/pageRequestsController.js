@@ -1,4 +1,4 @@
-import {createSlice} from '../store/store';
+import {createSlice} from '../store/createSlice';
 
 /** Lets code outside React open a page; navigation consumes the request. */
 export function createPageRequestsController({store}) {

@@ -1,5 +1,5 @@
 import {getTranslation} from '../../logic/localization/localization';
-import {createSlice} from '../store/store';
+import {createSlice} from '../store/createSlice';
 
 const STORAGE_KEY = 'settings';
 

@@ -1,4 +1,4 @@
-import {createSlice} from '../store/store';
+import {createSlice} from '../store/createSlice';
 
 export function createSnackbarController({store}) {
   const slice = createSlice(store, 'snackbar', {notice: null});

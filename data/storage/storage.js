@@ -1,3 +1,5 @@
+/* global TextEncoder -- built into Hermes */
+
 // Android cannot read back a value above 2 MB.
 export const MAX_VALUE_BYTES = 512 * 1024;
 const MAX_BYTES_PER_CODE_UNIT = 3;
