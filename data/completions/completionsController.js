@@ -1,4 +1,3 @@
-import {getDateAtOffset} from '../../logic/calendar';
 import {
   MAX_BACKDATE_DAYS,
   findLatestCompletion,
@@ -16,19 +15,13 @@ export function createCompletionsController({
   store,
   services,
   snackbar,
+  device,
   analytics,
   records,
 }) {
-  const {clock} = services;
-
-  // Read from the clock, because the timer that updates `state.device` stops in the background.
   function getLocalDate() {
-    const nowMs = clock.now();
-    return getDateAtOffset(nowMs, clock.getUtcOffsetMinutes(nowMs));
-  }
-
-  function getTimestamp() {
-    return new Date(clock.now()).toISOString();
+    device.refreshDates();
+    return store.getState().device.localDate;
   }
 
   function getCompletions(unitKey) {
@@ -41,7 +34,7 @@ export function createCompletionsController({
       unit_key: unitKey,
       study_date: studyDate,
       completed: true,
-      completed_at: getTimestamp(),
+      completed_at: new Date(services.clock.now()).toISOString(),
     };
   }
 
@@ -54,30 +47,10 @@ export function createCompletionsController({
     records.save('completions', changed);
   }
 
-  /** Starts a new listening count, so that time already listened does not complete the unit again. */
-  async function resetListeningCount(unitKey) {
-    await records.waitUntilLoaded();
-    const entries = [...store.getState().records.progressEntries.values()]
-      .filter((entry) => entry.unit_key === unitKey)
-      .map((entry) => ({
-        ...entry,
-        listened_seconds: 0,
-        count_started_at: getTimestamp(),
-      }));
-    if (entries.length > 0) {
-      records.save('progressEntries', entries);
-    }
-  }
-
-  function revoke(completion) {
-    setCompleted([completion], false);
-    resetListeningCount(completion.unit_key);
-  }
-
   function offerUndo(message, undo) {
     snackbar.show({
       message,
-      actionLabel: getTranslation('tracks.undo'),
+      actionLabel: getTranslation('common.undo'),
       onAction: undo,
     });
     return {undo};
@@ -108,7 +81,7 @@ export function createCompletionsController({
       unitKey,
       isReview ? 'tracks.marks.reviewed' : 'tracks.marks.marked',
     );
-    return offerUndo(message, () => revoke(completion));
+    return offerUndo(message, () => setCompleted([completion], false));
   }
 
   /** Revokes the unit's latest completion. With `isDatedOnly`, a bulk mark is never the one revoked. */
@@ -121,7 +94,7 @@ export function createCompletionsController({
     if (!completion) {
       return reportNoChange('tracks.marks.notMarked');
     }
-    revoke(completion);
+    setCompleted([completion], false);
     return offerUndo(formatUnitMessage(unitKey, 'tracks.marks.unmarked'), () =>
       setCompleted([completion], true),
     );

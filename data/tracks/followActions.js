@@ -56,7 +56,7 @@ export function createFollowActions({
       );
     snackbar.show({
       message: getTranslation(messageKey),
-      actionLabel: getTranslation('tracks.undo'),
+      actionLabel: getTranslation('common.undo'),
       onAction: undo,
     });
     return {undo};
