@@ -2,6 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const {chromium} = require('@playwright/test');
+const {getLaunchOptions} = require('../../e2e/support/browser');
 const bitmaps = require('../branding/bitmaps');
 const vectorDrawables = require('../branding/vectorDrawables');
 
@@ -12,7 +13,7 @@ async function generateIcons() {
     fs.writeFileSync(path.join(ROOT_DIRECTORY, file), xml);
   }
 
-  const browser = await chromium.launch({executablePath: '/usr/bin/chromium'});
+  const browser = await chromium.launch(getLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const {file, size, svg, isTransparent = false} of bitmaps) {
