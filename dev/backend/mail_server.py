@@ -56,8 +56,8 @@ def create_app(mailbox: Mailbox) -> FastAPI:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--port", type=int, default=1025, help="SMTP port")
-    parser.add_argument("--http-port", type=int, default=1080)
+    parser.add_argument("--port", type=int, default=8025, help="SMTP port")
+    parser.add_argument("--http-port", type=int, default=8026)
     arguments = parser.parse_args()
 
     mailbox = Mailbox()

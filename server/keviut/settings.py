@@ -32,6 +32,8 @@ class Settings(BaseSettings):
 
     token_secret: SigningSecret
     code_secret: SigningSecret
+    hourly_codes_per_email: int = Field(default=5, ge=1)
+    hourly_codes_per_client: int = Field(default=60, ge=1)
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

@@ -1,0 +1,57 @@
+import unicodedata
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from email_validator import validate_email
+from pydantic import AfterValidator, BaseModel, Field
+
+CODE_LENGTH = 6
+# The limits allow for the invisible characters that pasted text carries.
+MAX_EMAIL_INPUT_LENGTH = 320
+MAX_CODE_INPUT_LENGTH = 32
+
+
+def remove_invisible_characters(text: str) -> str:
+    """Remove whitespace and format characters, such as direction marks."""
+    return "".join(
+        character
+        for character in text
+        if not character.isspace() and unicodedata.category(character) != "Cf"
+    )
+
+
+def normalize_email(text: str) -> str:
+    """Return the address in lower-case ASCII. Raises ValueError if it is invalid."""
+    address = validate_email(
+        remove_invisible_characters(text), check_deliverability=False, allow_smtputf8=False
+    )
+    return str(address.ascii_email).lower()
+
+
+def normalize_code(text: str) -> str:
+    code = remove_invisible_characters(text).replace("-", "")
+    if len(code) != CODE_LENGTH or not (code.isascii() and code.isdigit()):
+        raise ValueError(f"code must have {CODE_LENGTH} digits")
+    return code
+
+
+EmailAddress = Annotated[
+    str, Field(max_length=MAX_EMAIL_INPUT_LENGTH), AfterValidator(normalize_email)
+]
+
+
+class CodeRequest(BaseModel):
+    email: EmailAddress
+
+
+class CodeVerification(BaseModel):
+    email: EmailAddress
+    code: Annotated[str, Field(max_length=MAX_CODE_INPUT_LENGTH), AfterValidator(normalize_code)]
+
+
+class SessionToken(BaseModel):
+    token: str
+    user_key: UUID
+    email: str
+    expires_at: datetime
