@@ -79,6 +79,8 @@ async function setUpPlayer() {
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,
       alwaysPauseOnInterruption: true,
     },
+    // The name of an Android drawable, for the status bar.
+    icon: {uri: 'ic_notification'},
     capabilities: [...transportCapabilities, Capability.SeekTo],
     compactCapabilities: transportCapabilities,
     forwardJumpInterval: SKIP_SECONDS,

@@ -181,17 +181,11 @@ export function createPlaybackController(dependencies) {
     return clearPlayer();
   }
 
-  // Sync may move a stopped lesson, but never a playing one. An entry
-  // disappears only when the learner's records are removed from the device.
-  function handleEntriesChange(entries, previousEntries) {
-    const {lesson} = slice.get();
-    const entry = selectCurrentEntry(store.getState());
-    if (!lesson || entry === previousEntries.get(lesson.id)) {
-      return;
-    }
-    if (!entry) {
-      clearPlayer();
-    } else if (
+  // Sync may move a stopped lesson, but never a playing one.
+  function handleEntryChange(entry, previousEntry) {
+    if (
+      entry &&
+      entry.id === previousEntry?.id &&
       !selectIsPlaying(store.getState()) &&
       !progressTracker.matchesEntry(entry)
     ) {
@@ -200,13 +194,20 @@ export function createPlaybackController(dependencies) {
     }
   }
 
+  // Signing in keeps the anonymous records. Any other change of owner removes
+  // them from the store, and the count must not pass to the next owner.
+  function handleOwnerChange(owner, previousOwner) {
+    const isSignIn = previousOwner.isAnonymous && !owner.isAnonymous;
+    if (owner.userKey !== previousOwner.userKey && !isSignIn) {
+      clearPlayer();
+    }
+  }
+
   async function start() {
     transport.start();
     unsubscribers = [
-      store.subscribe(
-        (state) => state.records.progressEntries,
-        handleEntriesChange,
-      ),
+      store.subscribe((state) => state.records, handleOwnerChange),
+      store.subscribe(selectCurrentEntry, handleEntryChange),
       store.subscribe(
         (state) => state.records.completions,
         progressTracker.handleCompletionsChange,

@@ -1,0 +1,65 @@
+import {FlashList} from '@shopify/flash-list';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import Button from '../../components/buttons/Button';
+import Page from '../../components/layout/Page';
+import Skeleton from '../../components/Skeleton';
+import StateView from '../../components/StateView';
+import {getTranslation} from '../../logic/localization/localization';
+import {spacing} from '../../styles/tokens';
+import BookmarkEditSheet from './BookmarkEditSheet';
+import LessonBookmarksCard from './LessonBookmarksCard';
+import {useBookmarksPage} from './useBookmarksPage';
+
+export default function BookmarksPage() {
+  const page = useBookmarksPage();
+
+  return (
+    <Page
+      testID="bookmarks"
+      title={getTranslation('bookmarks.title')}
+      hasBackButton
+      isScrollable={false}>
+      {page.groups.length > 0 ? (
+        <FlashList
+          data={page.groups}
+          keyExtractor={([bookmark]) => bookmark.lesson_id}
+          renderItem={({item}) => (
+            <LessonBookmarksCard
+              bookmarks={item}
+              onPlay={page.playBookmark}
+              onEdit={page.editBookmark}
+            />
+          )}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={styles.state}>
+          {page.isLoaded ? (
+            <StateView
+              testID="bookmarks.empty"
+              icon="bookmark-outline"
+              title={getTranslation('bookmarks.empty.title')}
+              message={getTranslation('bookmarks.empty.message')}>
+              <Button
+                label={getTranslation('bookmarks.empty.action')}
+                onPress={page.openToday}
+              />
+            </StateView>
+          ) : (
+            <Skeleton height={132} />
+          )}
+        </ScrollView>
+      )}
+      <BookmarkEditSheet
+        bookmark={page.editedBookmark}
+        onClose={page.closeEditor}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {paddingTop: spacing.xs, paddingBottom: spacing.md},
+  state: {flexGrow: 1, paddingHorizontal: spacing.lg},
+});

@@ -1,0 +1,87 @@
+import {useCallback, useEffect, useReducer, useState} from 'react';
+
+import {useCore, useStore} from '../../data/store/context';
+import {getParentKey} from '../../logic/units';
+
+/**
+ * Loads a unit, its neighbours and its lesson. `unit` is undefined until known
+ * and null if the key names nothing. It loads again when the network returns,
+ * a download finishes or the catalog changes.
+ */
+export function useLessonContent(unitKey, edition) {
+  const {catalog, playback} = useCore();
+  const [unit, setUnit] = useState(undefined);
+  const [adjacentUnits, setAdjacentUnits] = useState({});
+  const [{content, error}, setResult] = useState({});
+  const [attempt, startAttempt] = useReducer((count) => count + 1, 0);
+
+  const lessonId = content?.lesson?.id;
+  const isOnline = useStore((state) => state.device.isOnline);
+  const downloadState = useStore(
+    (state) => state.downloads.items[lessonId]?.state,
+  );
+  const branchLessons = useStore(
+    (state) => state.catalog.lessonsByBranchKey[getParentKey(unitKey)],
+  );
+
+  useEffect(() => {
+    let isCurrent = true;
+
+    async function loadContent() {
+      const loadedUnit = await catalog.getUnit(unitKey);
+      if (!isCurrent) {
+        return;
+      }
+      setUnit((previousUnit) => previousUnit ?? loadedUnit);
+      if (!loadedUnit) {
+        return;
+      }
+      // The lesson is usable without its neighbours.
+      catalog.getAdjacentUnits(unitKey).then(setAdjacentUnits, () => {});
+      const [loadedContent] = await Promise.all([
+        playback.loadContent(unitKey, edition),
+        playback.documentViews.load(),
+      ]);
+      if (isCurrent) {
+        setResult((previous) => ({
+          content: keepOpenDocument(loadedContent, previous.content),
+        }));
+      }
+    }
+
+    loadContent().catch((loadError) => {
+      if (isCurrent) {
+        setResult((previous) =>
+          previous.content ? previous : {error: loadError},
+        );
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [
+    catalog,
+    playback,
+    unitKey,
+    edition,
+    attempt,
+    isOnline,
+    downloadState,
+    branchLessons,
+  ]);
+
+  const reload = useCallback(() => {
+    setResult((previous) => ({content: previous.content}));
+    startAttempt();
+  }, []);
+
+  return {unit, adjacentUnits, content, error, reload};
+}
+
+// Losing the network must not close a streamed PDF that is being read.
+function keepOpenDocument(content, previousContent) {
+  return {
+    ...content,
+    pdfUri: content.pdfUri ?? previousContent?.pdfUri ?? null,
+  };
+}

@@ -1,0 +1,145 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+import {selectScheduleDate} from '../../data/device/selectors';
+import {selectIsInPlayer, selectIsPlaying} from '../../data/playback/selectors';
+import {useCore, useStore} from '../../data/store/context';
+import {selectActiveFollows} from '../../data/tracks/selectors';
+import {getTranslation} from '../../logic/localization/localization';
+import {getScheduledSeqs} from '../../logic/schedule';
+import {getBookKey} from '../../logic/units';
+import {useLessonContent} from './useLessonContent';
+
+/** Names the followed schedule whose unit this is today, or else the book. */
+function selectSourceName(state, unit) {
+  const book = state.catalog.books.find(({key}) => key === unit?.bookKey);
+  const schedule = state.catalog.schedules.find(
+    (candidate) =>
+      candidate.book_key === book?.key &&
+      selectActiveFollows(state).some(
+        (follow) => follow.schedule_key === candidate.key,
+      ) &&
+      getScheduledSeqs(
+        candidate,
+        book.unit_count,
+        selectScheduleDate(state),
+      ).includes(unit.seq),
+  );
+  return schedule?.name_he ?? book?.title_he;
+}
+
+function useFullScreen(canBeFullScreen) {
+  const [isRequested, setIsRequested] = useState(false);
+  const isFullScreen = isRequested && canBeFullScreen;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isFullScreen || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          setIsRequested(false);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isFullScreen]),
+  );
+
+  return [isFullScreen, () => setIsRequested(!isFullScreen)];
+}
+
+export function useLessonPage(unitKey, routeEdition) {
+  const navigation = useNavigation();
+  const {store, services, snackbar, analytics, tracks} = useCore();
+  const preferredEdition =
+    routeEdition ?? tracks.getEdition(getBookKey(unitKey));
+  // Reopening the lesson in the player shows the recording that is playing.
+  const [edition] = useState(() => {
+    const {lesson} = store.getState().playback;
+    return !routeEdition && lesson?.unit_key === unitKey
+      ? lesson.edition
+      : preferredEdition;
+  });
+  const {unit, adjacentUnits, content, error, reload} = useLessonContent(
+    unitKey,
+    edition,
+  );
+  const lesson = content?.lesson;
+
+  // A failure belongs to one load, so the PDF is tried again after the next.
+  const [documentFailure, setDocumentFailure] = useState({});
+  const documentErrorCode =
+    documentFailure.content === content ? documentFailure.code : undefined;
+  const hasDocument = Boolean(content?.pdfUri) && !documentErrorCode;
+  const [isFullScreen, toggleFullScreen] = useFullScreen(hasDocument);
+
+  const sourceName = useStore((state) => selectSourceName(state, unit));
+  const isPlaying = useStore(selectIsPlaying);
+  const playingUnitKey = useStore((state) => state.playback.unit?.key);
+  const isInPlayer = useStore(
+    (state) => Boolean(lesson) && selectIsInPlayer(state, lesson.id),
+  );
+
+  const showUnit = useCallback(
+    ({key}) => navigation.setParams({unitKey: key, edition: undefined}),
+    [navigation],
+  );
+
+  // The page follows automatic play from the lesson that it shows.
+  useEffect(
+    () =>
+      store.subscribe(
+        (state) => state.playback,
+        ({unit: nextUnit}, previous) => {
+          const hasEnded =
+            previous.status === 'ended' && previous.unit.key === unitKey;
+          if (hasEnded && nextUnit && nextUnit.key !== unitKey) {
+            showUnit(nextUnit);
+          }
+        },
+      ),
+    [store, unitKey, showUnit],
+  );
+
+  async function shareLesson() {
+    analytics.track('share');
+    try {
+      await services.share.shareText({
+        title: unit.title,
+        message: getTranslation('lesson.shareMessage', {title: unit.title}),
+        url: `${services.config.apiUrl}/learn/${unit.key}`,
+      });
+    } catch {
+      snackbar.show({message: getTranslation('lesson.shareFailed')});
+    }
+  }
+
+  const editionName =
+    lesson?.edition === 'chavruta' && getTranslation('lesson.chavruta');
+
+  return {
+    unit,
+    adjacentUnits,
+    content,
+    error,
+    edition,
+    subtitle: [sourceName, editionName].filter(Boolean).join(' · '),
+    isOtherEdition: Boolean(lesson) && lesson.edition !== edition,
+    canPlay: Boolean(content?.audioUri) || (isInPlayer && isPlaying),
+    isAnotherLessonPlaying:
+      isPlaying && (lesson ? !isInPlayer : playingUnitKey !== unitKey),
+    hasDocument,
+    documentErrorCode,
+    isFullScreen,
+    toggleFullScreen,
+    reportDocumentError: (code) => setDocumentFailure({content, code}),
+    reload,
+    showUnit,
+    shareLesson,
+    minimize: () => navigation.goBack(),
+  };
+}
