@@ -74,5 +74,5 @@ export function formatRelativeDate(date, today) {
 
 /** "יום אחד", "יומיים", "12 ימים". */
 export function formatDayCount(dayCount) {
-  return getTranslation('dates.dayCount', {count: dayCount});
+  return getTranslation('common.days', {count: dayCount});
 }

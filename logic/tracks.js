@@ -43,11 +43,11 @@ export function getNextSiyum(track, today) {
     : getScheduledSiyum(track, today);
 }
 
-/** Returns whether the day has listed units and all of them are completed. */
+/** An unlisted unit has no lesson to study, so it never keeps a day incomplete. */
 export function isDayCompleted(items) {
-  const listedItems = items.filter((item) => item.unit.isListed);
   return (
-    listedItems.length > 0 && listedItems.every((item) => item.isCompleted)
+    items.some((item) => item.isCompleted) &&
+    items.every((item) => item.isCompleted || !item.unit.isListed)
   );
 }
 

@@ -86,13 +86,15 @@ export function createUnitTrees({slice, api, cache, getBookVersions}) {
     const entries = missingKeys
       .map((key, index) => [key, cachedLeaves[index]])
       .filter(([, leaves]) => Array.isArray(leaves));
-    // Leaves that were fetched during the read are newer, so they take precedence.
-    slice.set({
-      leavesByBranchKey: {
-        ...Object.fromEntries(entries),
-        ...slice.get().leavesByBranchKey,
-      },
-    });
+    if (entries.length > 0) {
+      // Leaves that were fetched during the read are newer, so they take precedence.
+      slice.set({
+        leavesByBranchKey: {
+          ...Object.fromEntries(entries),
+          ...slice.get().leavesByBranchKey,
+        },
+      });
+    }
     if (getMissingKeys().length > 0) {
       await fetchTree(bookKey);
     }

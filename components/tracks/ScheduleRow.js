@@ -1,0 +1,73 @@
+import {useEffect} from 'react';
+
+import {useCore, useStore} from '../../data/store/context';
+import {selectScheduleUnit} from '../../data/tracks/selectors';
+import {selectScheduleDate} from '../../data/device/selectors';
+import {getTranslation} from '../../logic/localization/localization';
+import {getScheduleFollowId} from '../../logic/tracks';
+import Chip from '../buttons/Chip';
+import ListRow from '../layout/ListRow';
+
+/** A schedule with today's unit and a button that follows or unfollows it. `onChange` runs after either. */
+export default function ScheduleRow({
+  schedule,
+  hasDescription = false,
+  onChange,
+  style,
+  testID,
+}) {
+  const {tracks, snackbar} = useCore();
+  const followId = getScheduleFollowId(schedule.key);
+  const isFollowed = useStore(
+    (state) => state.records.follows.get(followId)?.active === true,
+  );
+  const unit = useStore((state) => selectScheduleUnit(state, schedule));
+  const today = useStore(selectScheduleDate);
+  const refreshCount = useStore((state) => state.catalog.refreshCount);
+  const name = schedule.name_he;
+
+  useEffect(() => {
+    // Without the unit, the row shows the description.
+    tracks.loadScheduleUnit(schedule).catch(() => {});
+  }, [tracks, schedule, today, refreshCount]);
+
+  function toggleFollow() {
+    if (isFollowed) {
+      tracks.unfollow(followId);
+    } else {
+      tracks.followSchedule(schedule.key);
+      snackbar.show({message: getTranslation('tracks.follow.joined', {name})});
+    }
+    onChange?.();
+  }
+
+  const subtitle = hasDescription
+    ? [
+        schedule.description_he,
+        unit && getTranslation('tracks.follow.todayUnit', {unit: unit.title}),
+      ]
+        .filter(Boolean)
+        .join('\n')
+    : (unit?.title ?? schedule.description_he);
+  const action = isFollowed ? 'leave' : 'join';
+
+  return (
+    <ListRow
+      isName
+      icon={isFollowed ? 'check-circle' : undefined}
+      title={name}
+      subtitle={subtitle}
+      style={style}
+      endElement={
+        <Chip
+          testID={testID}
+          icon={isFollowed ? undefined : 'plus'}
+          variant={isFollowed ? 'dangerText' : 'tonal'}
+          label={getTranslation(`tracks.follow.${action}`)}
+          aria-label={getTranslation(`tracks.follow.${action}Label`, {name})}
+          onPress={toggleFollow}
+        />
+      }
+    />
+  );
+}
