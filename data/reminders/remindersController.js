@@ -1,6 +1,6 @@
 import {shallow} from 'zustand/shallow';
 
-import {createSlice} from '../store/store';
+import {createSlice} from '../store/createSlice';
 import {createReminderContentGetter} from './reminderContent';
 
 /** Everything that a pending reminder's time or text depends on. */

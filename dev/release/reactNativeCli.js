@@ -43,16 +43,18 @@ async function buildBundle(platform, outputDirectory) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
-      `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
       `--assets-dest=${path.join(outputDirectory, platform)}`,
     ],
     {KEVIUT_API_URL: PLACEHOLDER_API_URL},
   );
   const {sources} = JSON.parse(await fs.readFile(sourceMapPath, 'utf8'));
-  return {
-    bundlePath,
-    sourceFiles: sources.map((source) => source.replaceAll(path.sep, '/')),
-  };
+  const sourceFiles = sources.map((source) =>
+    path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'),
+  );
+  if (!sourceFiles.includes('index.js')) {
+    throw new Error(`The ${platform} source map does not list index.js.`);
+  }
+  return {bundlePath, sourceFiles};
 }
 
 /** Runs a script's task with a temporary directory. A failure sets the exit code. */

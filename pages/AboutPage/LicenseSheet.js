@@ -13,7 +13,7 @@ export default function LicenseSheet({license, onClose}) {
       title={license.title}
       subtitle={license.subtitle}
       onClose={onClose}>
-      <View focusable style={styles.notice}>
+      <View tabIndex={0} style={styles.notice}>
         {license.packages.map(({name, copyright}) => (
           <View key={name}>
             <Caption isLeftToRight weight="bold" color="text">

@@ -1,4 +1,4 @@
-import useOpenPage from '../../components/useOpenPage';
+import {useOpenPage} from '../../components/useOpenPage';
 import {getTranslation} from '../../logic/localization/localization';
 
 /** Returns a function that gives the props of the row for a page. */

@@ -21,7 +21,7 @@ export default function PrivacyPage() {
     <Page
       testID="privacy"
       hasBackButton
-      focusable
+      tabIndex={0}
       title={getTranslation('settings.privacy.title')}>
       <BodyText color="textSecondary">
         {getTranslation('settings.privacy.introduction')}

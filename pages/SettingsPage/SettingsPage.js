@@ -7,7 +7,7 @@ import ListRow from '../../components/layout/ListRow';
 import Page from '../../components/layout/Page';
 import SectionTitle from '../../components/layout/SectionTitle';
 import {Caption} from '../../components/text/Text';
-import useOpenPage from '../../components/useOpenPage';
+import {useOpenPage} from '../../components/useOpenPage';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 import AccountSection from './AccountSection';
