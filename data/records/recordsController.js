@@ -141,9 +141,12 @@ export function createRecordsController({store, services, storage, snackbar}) {
     await writeQueue.flush();
   }
 
-  /** Removes the owner's records from the device and becomes anonymous. */
-  async function removeOwnerRecords() {
+  /** Removes the account's records from the device and becomes anonymous. */
+  async function removeAccountRecords() {
     await waitUntilLoaded();
+    if (owner.isAnonymous) {
+      return;
+    }
     const keyPrefix = getKeyPrefix(owner);
     const anonymousOwner = createAnonymousOwner();
     const anonymousSet = createOwnerRecordSet(anonymousOwner);
@@ -163,7 +166,7 @@ export function createRecordsController({store, services, storage, snackbar}) {
     flush: writeQueue.flush,
     setServerTime,
     switchToAccount,
-    removeOwnerRecords,
+    removeAccountRecords,
     getRecordSet: () => recordSet,
   };
 }

@@ -5,12 +5,12 @@ import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.accounts import service
-from keviut.accounts.schemas import normalize_email
+from keviut.accounts.schemas import normalize_account_email
 from keviut.connections import run_async
 from keviut.database import open_transaction
 
 Result = TypeVar("Result")
-EmailArgument = Annotated[str, typer.Argument(parser=normalize_email, metavar="EMAIL")]
+EmailArgument = Annotated[str, typer.Argument(parser=normalize_account_email, metavar="EMAIL")]
 
 editor_commands = typer.Typer(help="Manage who can sign in to the console.", no_args_is_help=True)
 commands = typer.Typer()

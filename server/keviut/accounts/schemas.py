@@ -3,8 +3,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from email_validator import validate_email
 from pydantic import AfterValidator, BaseModel, Field
+
+from keviut.text_input import normalize_email
 
 CODE_LENGTH = 6
 # The limits allow for the invisible characters that pasted text carries.
@@ -21,12 +22,9 @@ def remove_invisible_characters(text: str) -> str:
     )
 
 
-def normalize_email(text: str) -> str:
-    """Return the address in lower-case ASCII. Raises ValueError if it is invalid."""
-    address = validate_email(
-        remove_invisible_characters(text), check_deliverability=False, allow_smtputf8=False
-    )
-    return str(address.ascii_email).lower()
+def normalize_account_email(text: str) -> str:
+    """Return the address that identifies an account. Raises ValueError if it is invalid."""
+    return normalize_email(remove_invisible_characters(text)).lower()
 
 
 def normalize_code(text: str) -> str:
@@ -37,7 +35,7 @@ def normalize_code(text: str) -> str:
 
 
 EmailAddress = Annotated[
-    str, Field(max_length=MAX_EMAIL_INPUT_LENGTH), AfterValidator(normalize_email)
+    str, Field(max_length=MAX_EMAIL_INPUT_LENGTH), AfterValidator(normalize_account_email)
 ]
 
 
