@@ -1,4 +1,4 @@
-import {isValidEmail} from './email';
+import {isValidEmail, normalizeEmail} from './email';
 import {normalizeHebrew} from './hebrewText';
 import {getRequiredTextError, normalizeInput} from './textInput';
 
@@ -71,11 +71,15 @@ export function getJoinNameError(text) {
 }
 
 /** A contact is a phone number or an e-mail address. */
+export function normalizeContact(text) {
+  return text.includes('@')
+    ? normalizeEmail(text)
+    : normalizeInput(text).replace(PHONE_SEPARATORS, '');
+}
+
 export function getContactError(text) {
-  const contact = normalizeInput(text);
-  const isValid =
-    isValidEmail(contact) ||
-    PHONE_NUMBER.test(contact.replace(PHONE_SEPARATORS, ''));
+  const contact = normalizeContact(text);
+  const isValid = isValidEmail(contact) || PHONE_NUMBER.test(contact);
   return (
     getRequiredTextError(text, MAX_JOIN_FIELD_LENGTH) ??
     (isValid ? null : 'invalid')

@@ -1,4 +1,4 @@
-import {isValidEmail} from './email';
+import {isValidEmail, normalizeEmail} from './email';
 import {getRequiredTextError, normalizeInput} from './textInput';
 
 export const DEDICATION_TYPES = ['soul', 'healing', 'success'];
@@ -86,7 +86,7 @@ export function getIdNumberError(text) {
 export function getReceiptEmailError(text) {
   return (
     getRequiredTextError(text, MAX_RECEIPT_FIELD_LENGTH) ??
-    (isValidEmail(normalizeInput(text)) ? null : 'invalid')
+    (isValidEmail(text) ? null : 'invalid')
   );
 }
 
@@ -98,7 +98,7 @@ export function createDonationFields(form) {
     amount_ils: parseAmount(form.amount),
     receipt_name: normalizeInput(form.receiptName),
     id_number: parseIsraeliId(form.idNumber),
-    receipt_email: normalizeInput(form.receiptEmail),
+    receipt_email: normalizeEmail(form.receiptEmail),
   };
 }
 

@@ -6,6 +6,7 @@ It follows the published field names and limits. It has not been compared with a
 import argparse
 import asyncio
 import itertools
+import os
 from dataclasses import dataclass, field
 from html import escape
 from typing import Annotated, Any, Literal, Self
@@ -19,8 +20,8 @@ from fastapi.responses import HTMLResponse, JSONResponse, RedirectResponse
 from pydantic import BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_pascal
 
-TERMINAL_NUMBER = 1000
-API_NAME = "keviut-development"
+from dev.backend.environment import load_development_settings
+
 NOT_COMPLETED_CODE = 5119
 DECLINED_CODE = 33
 # The real service includes such fields in results and webhooks. They must never be stored.
@@ -92,10 +93,11 @@ class PaymentPage:
 
 @dataclass
 class ClearingState:
-    """The pages, and the faults that a test can enable."""
+    """The credentials, the pages, and the faults that a test can enable."""
 
+    terminal_number: int
+    api_name: str
     pages: dict[UUID, PaymentPage] = field(default_factory=dict)
-    api_name: str = API_NAME
     api_call_count: int = 0
     response_delay_seconds: float = 0
     is_webhook_enabled: bool = True
@@ -112,7 +114,7 @@ def build_result(state: ClearingState, page: PaymentPage) -> dict[str, Any]:
     result: dict[str, Any] = {
         "ResponseCode": page.response_code,
         "Description": "Fake result",
-        "TerminalNumber": TERMINAL_NUMBER,
+        "TerminalNumber": state.terminal_number,
         "LowProfileId": str(page.id),
         "ReturnValue": page.request.return_value,
         "Operation": page.request.operation,
@@ -176,7 +178,8 @@ def create_app(state: ClearingState) -> FastAPI:
     async def accept_api_call(credentials: Credentials) -> None:
         state.api_call_count += 1
         await asyncio.sleep(state.response_delay_seconds)
-        if (credentials.terminal_number, credentials.api_name) != (TERMINAL_NUMBER, state.api_name):
+        expected_credentials = (state.terminal_number, state.api_name)
+        if (credentials.terminal_number, credentials.api_name) != expected_credentials:
             raise CredentialsError
 
     def get_page(page_id: UUID) -> PaymentPage:
@@ -192,6 +195,10 @@ def create_app(state: ClearingState) -> FastAPI:
     async def reject_request(_request: Request, error: RequestValidationError) -> JSONResponse:
         # Repeats the input, as a provider might, so tests detect a logged Description.
         return JSONResponse({"ResponseCode": 5096, "Description": str(error.errors())}, 400)
+
+    @app.get("/")
+    async def get_summary() -> dict[str, int]:
+        return {"page_count": len(state.pages)}
 
     @app.post("/api/v11/LowProfile/Create")
     async def create_page(body: CreateRequest, request: Request) -> dict[str, Any]:
@@ -236,7 +243,11 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--port", type=int, required=True)
     port = parser.parse_args().port
-    uvicorn.run(create_app(ClearingState()), host="127.0.0.1", port=port, log_level="warning")
+    load_development_settings()
+    state = ClearingState(
+        int(os.environ["CLEARING_TERMINAL_NUMBER"]), os.environ["CLEARING_API_NAME"]
+    )
+    uvicorn.run(create_app(state), host="127.0.0.1", port=port, log_level="warning")
 
 
 if __name__ == "__main__":
