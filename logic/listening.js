@@ -40,7 +40,7 @@ export function getResumePosition(positionSeconds, pausedMs) {
 /**
  * A count is one pass of listening toward a completion. It is `recorded` once
  * the unit has been completed during it, `revoked` if that completion was
- * undone, and otherwise `open`.
+ * undone, and otherwise `open`. A bulk mark has no study date and is ignored.
  *
  * @param {string} countStartedAt ISO timestamp.
  * @param {object[]} unitCompletions The unit's completions, revoked ones included.
@@ -49,7 +49,9 @@ export function getResumePosition(positionSeconds, pausedMs) {
 export function getCountState(countStartedAt, unitCompletions) {
   const startedAtMs = Date.parse(countStartedAt);
   const countCompletions = unitCompletions.filter(
-    (completion) => Date.parse(completion.completed_at) >= startedAtMs,
+    (completion) =>
+      completion.study_date !== null &&
+      Date.parse(completion.completed_at) >= startedAtMs,
   );
   if (countCompletions.length === 0) {
     return 'open';

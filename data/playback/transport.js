@@ -4,6 +4,7 @@ import {
   getResumePosition,
   isAtEnd,
 } from '../../logic/listening';
+import {selectBook} from '../catalog/selectors';
 import {createInterruptionPolicy} from './interruptionPolicy';
 import {createPlayerDriver} from './playerDriver';
 import {selectIsPlaying} from './selectors';
@@ -52,7 +53,6 @@ export function createTransport({
       return setStoppedStatus('error', 'offline');
     }
     const {unit, positionSeconds} = slice.get();
-    const {books} = store.getState().catalog;
     isAudioLocal = isLocal;
     slice.set({lesson, status: 'loading', errorCode: null});
     // A replaced file can be shorter than the stored position.
@@ -60,7 +60,7 @@ export function createTransport({
     driver.load({
       url: audioUri,
       title: unit.title,
-      artist: books.find(({key}) => key === unit.bookKey)?.title_he ?? '',
+      artist: selectBook(store.getState(), unit.bookKey)?.title_he ?? '',
       durationSeconds: lesson.audio_seconds,
       positionSeconds: slice.get().positionSeconds,
     });

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import BookCover from '../../components/BookCover';
@@ -7,39 +7,24 @@ import Card from '../../components/layout/Card';
 import Divider from '../../components/layout/Divider';
 import ListRow from '../../components/layout/ListRow';
 import BookmarkRow from '../../components/player/BookmarkRow';
+import {selectBook, selectUnit} from '../../data/catalog/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {formatClockTime} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
 import {getBookKey} from '../../logic/units';
 import {spacing} from '../../styles/tokens';
 
-/** Returns null until the unit is loaded, and offline if it is not cached. */
-function useUnitTitle(unitKey) {
-  const {catalog} = useCore();
-  const [unit, setUnit] = useState(null);
-
-  useEffect(() => {
-    let isCurrent = true;
-    catalog.getUnit(unitKey).then(
-      (loadedUnit) => isCurrent && setUnit(loadedUnit),
-      () => {},
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [catalog, unitKey]);
-
-  // FlashList recycles this card for other units.
-  return unit?.key === unitKey ? unit.title : null;
-}
-
 export default function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
   const unitKey = bookmarks[0].unit_key;
   const bookKey = getBookKey(unitKey);
-  const unitTitle = useUnitTitle(unitKey);
-  const bookTitle = useStore(
-    (state) => state.catalog.books.find(({key}) => key === bookKey)?.title_he,
-  );
+  const {catalog} = useCore();
+  const unitTitle = useStore((state) => selectUnit(state, unitKey)?.title);
+  const bookTitle = useStore((state) => selectBook(state, bookKey)?.title_he);
+
+  useEffect(() => {
+    // Offline, a unit that is not cached is listed under its book's title.
+    catalog.getUnit(unitKey).catch(() => {});
+  }, [catalog, unitKey]);
 
   return (
     <Card isList style={styles.card}>

@@ -2,31 +2,23 @@ import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-import {selectScheduleDate} from '../../data/device/selectors';
+import {selectBook} from '../../data/catalog/selectors';
 import {selectIsInPlayer, selectIsPlaying} from '../../data/playback/selectors';
 import {useCore, useStore} from '../../data/store/context';
-import {selectActiveFollows} from '../../data/tracks/selectors';
+import {selectTodayTrackDays} from '../../data/tracks/selectors';
 import {getTranslation} from '../../logic/localization/localization';
-import {getScheduledSeqs} from '../../logic/schedule';
 import {getBookKey} from '../../logic/units';
 import {useLessonContent} from './useLessonContent';
 
-/** Names the followed schedule whose unit this is today, or else the book. */
-function selectSourceName(state, unit) {
-  const book = state.catalog.books.find(({key}) => key === unit?.bookKey);
-  const schedule = state.catalog.schedules.find(
-    (candidate) =>
-      candidate.book_key === book?.key &&
-      selectActiveFollows(state).some(
-        (follow) => follow.schedule_key === candidate.key,
-      ) &&
-      getScheduledSeqs(
-        candidate,
-        book.unit_count,
-        selectScheduleDate(state),
-      ).includes(unit.seq),
+/** Names the schedule whose unit this is today, or else the book. */
+function selectSourceName(state, unitKey) {
+  const trackDay = selectTodayTrackDays(state).find(
+    ({track, day}) =>
+      track.schedule && day?.items.some(({unit}) => unit.key === unitKey),
   );
-  return schedule?.name_he ?? book?.title_he;
+  return (
+    trackDay?.track.name ?? selectBook(state, getBookKey(unitKey))?.title_he
+  );
 }
 
 function useFullScreen(canBeFullScreen) {
@@ -55,14 +47,13 @@ function useFullScreen(canBeFullScreen) {
 export function useLessonPage(unitKey, routeEdition) {
   const navigation = useNavigation();
   const {store, services, snackbar, analytics, tracks} = useCore();
-  const preferredEdition =
-    routeEdition ?? tracks.getEdition(getBookKey(unitKey));
   // Reopening the lesson in the player shows the recording that is playing.
   const [edition] = useState(() => {
     const {lesson} = store.getState().playback;
-    return !routeEdition && lesson?.unit_key === unitKey
-      ? lesson.edition
-      : preferredEdition;
+    const playingEdition = lesson?.unit_key === unitKey ? lesson.edition : null;
+    return (
+      routeEdition ?? playingEdition ?? tracks.getEdition(getBookKey(unitKey))
+    );
   });
   const {unit, adjacentUnits, content, error, reload} = useLessonContent(
     unitKey,
@@ -77,7 +68,7 @@ export function useLessonPage(unitKey, routeEdition) {
   const hasDocument = Boolean(content?.pdfUri) && !documentErrorCode;
   const [isFullScreen, toggleFullScreen] = useFullScreen(hasDocument);
 
-  const sourceName = useStore((state) => selectSourceName(state, unit));
+  const sourceName = useStore((state) => selectSourceName(state, unitKey));
   const isPlaying = useStore(selectIsPlaying);
   const playingUnitKey = useStore((state) => state.playback.unit?.key);
   const isInPlayer = useStore(
