@@ -6,7 +6,6 @@ const API_URL_PATTERN = /^https:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/;
  */
 function inlineApiUrl(babel) {
   const isRelease = babel.env('production');
-  const apiUrl = process.env.KEVIUT_API_URL ?? '';
 
   return {
     visitor: {
@@ -14,6 +13,7 @@ function inlineApiUrl(babel) {
         if (!path.matchesPattern('process.env.KEVIUT_API_URL')) {
           return;
         }
+        const apiUrl = process.env.KEVIUT_API_URL ?? '';
         if (isRelease && !API_URL_PATTERN.test(apiUrl)) {
           throw new Error(
             `A release build needs KEVIUT_API_URL set to the API's https:// address; received "${apiUrl}". See docs/release.md.`,
