@@ -1,0 +1,53 @@
+import CloudUploadIcon from '@mui/icons-material/CloudUploadOutlined';
+import HomeIcon from '@mui/icons-material/HomeOutlined';
+import {Box, Divider, Typography} from '@mui/material';
+import {AppBar, Layout, Menu, TitlePortal} from 'react-admin';
+
+const menuDivider = <Divider aria-hidden sx={{mx: 2, my: 1}} />;
+
+function ConsoleMenu() {
+  return (
+    <Menu>
+      <Menu.DashboardItem leftIcon={<HomeIcon />} />
+      {menuDivider}
+      <Menu.Item
+        to="/upload"
+        primaryText="העלאת קבצים"
+        leftIcon={<CloudUploadIcon />}
+      />
+      <Menu.ResourceItem name="lessons" />
+      <Menu.ResourceItem name="books" />
+      <Menu.ResourceItem name="schedules" />
+      <Menu.ResourceItem name="achievements" />
+      {menuDivider}
+      <Menu.ResourceItem name="dedications" />
+      <Menu.ResourceItem name="classes" />
+      <Menu.ResourceItem name="memberships" />
+      <Menu.ResourceItem name="join-requests" />
+      <Menu.ResourceItem name="group-links" />
+      {menuDivider}
+      <Menu.ResourceItem name="audit-entries" />
+    </Menu>
+  );
+}
+
+function ConsoleAppBar() {
+  return (
+    <AppBar alwaysOn>
+      <Box sx={{width: {md: 188}, px: 1}}>
+        <Typography variant="h5" component="span">
+          קביעות
+        </Typography>
+      </Box>
+      <TitlePortal component="h1" />
+    </AppBar>
+  );
+}
+
+export default function ConsoleLayout({children}) {
+  return (
+    <Layout appBar={ConsoleAppBar} menu={ConsoleMenu} appBarAlwaysOn>
+      {children}
+    </Layout>
+  );
+}
