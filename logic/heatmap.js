@@ -7,10 +7,10 @@ import {
 
 // The current week and the 52 before it cover 12 months on every weekday.
 export const HEATMAP_WEEK_COUNT = 53;
-export const MAX_HEATMAP_LEVEL = 3;
+const MAX_HEATMAP_LEVEL = 3;
 
 /** Returns the Sunday on or before `date`. */
-export function getWeekStart(date) {
+function getWeekStart(date) {
   return addDays(date, -getWeekday(date));
 }
 

@@ -99,3 +99,25 @@ export const selectAchievements = createSelector(
         .length,
     }),
 );
+
+/** Returns the celebration to show, or null once its completion is undone. */
+export function selectCelebration(state) {
+  const {celebration} = state.achievements;
+  const completion = state.records.completions.get(celebration?.completionId);
+  return completion?.completed ? celebration : null;
+}
+
+/** Returns the keys of the units that were listened to and have no completion. */
+export const selectPartialUnitKeys = createSelector(
+  [(state) => state.records.progressEntries, selectCompletionsByUnitKey],
+  (progressEntries, completionsByUnitKey) =>
+    new Set(
+      [...progressEntries.values()]
+        .filter(
+          (entry) =>
+            entry.listened_seconds > 0 &&
+            !completionsByUnitKey.has(entry.unit_key),
+        )
+        .map((entry) => entry.unit_key),
+    ),
+);

@@ -1,0 +1,17 @@
+import ListRow from '../../components/layout/ListRow';
+
+/** `actions` are `{name, icon, title, subtitle?, run}`; falsy entries are skipped. */
+export default function ActionRows({actions, onClose}) {
+  return actions.filter(Boolean).map(({name, run, ...rowProps}) => (
+    <ListRow
+      key={name}
+      testID={`book.action.${name}`}
+      {...rowProps}
+      hasChevron={false}
+      onPress={() => {
+        onClose();
+        run();
+      }}
+    />
+  ));
+}

@@ -1,0 +1,100 @@
+import {StyleSheet, View} from 'react-native';
+
+import Icon from '../../components/Icon';
+import {NameText} from '../../components/text/Text';
+import {useThemedStyles} from '../../components/theme';
+import {radii} from '../../styles/tokens';
+
+export const LEAF_STATE_NAMES = [
+  'isCompleted',
+  'isPartial',
+  'isToday',
+  'isDownloaded',
+  'isSelected',
+];
+
+const BADGE_SIZE = 11;
+const CELL_RADIUS = 10;
+
+function getTextColor({isCompleted, isToday, isSelected}) {
+  if (isSelected) {
+    return 'onInverseSurface';
+  }
+  if (isCompleted) {
+    return 'onPrimary';
+  }
+  return isToday ? 'accent' : 'text';
+}
+
+/** Each state has a shape as well as a colour: a badge, a ring or a rounder outline. */
+export default function LeafCell({text, ...leafState}) {
+  const styles = useThemedStyles(createStyles);
+  const {isCompleted, isPartial, isToday, isDownloaded, isSelected} = leafState;
+  const color = getTextColor(leafState);
+
+  return (
+    <View
+      style={[
+        styles.cell,
+        isPartial && styles.partial,
+        isToday && styles.today,
+        isCompleted && styles.completed,
+        isSelected && styles.selected,
+      ]}>
+      <NameText color={color} isCentered style={styles.text}>
+        {text}
+      </NameText>
+      {(isCompleted || isPartial) && (
+        <Icon
+          name={isCompleted ? 'check-bold' : 'circle-slice-4'}
+          size={BADGE_SIZE}
+          color={color}
+          style={styles.progressBadge}
+        />
+      )}
+      {isDownloaded && (
+        <Icon
+          name="download"
+          size={BADGE_SIZE}
+          color={color}
+          style={styles.downloadBadge}
+        />
+      )}
+      {isToday && (
+        <View
+          style={[styles.todayRing, isCompleted && styles.completedTodayRing]}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    cell: {
+      flexGrow: 1,
+      minHeight: 46,
+      justifyContent: 'center',
+      borderRadius: CELL_RADIUS,
+      backgroundColor: colors.background,
+    },
+    partial: {backgroundColor: colors.surfaceVariant},
+    today: {backgroundColor: colors.accentContainer},
+    completed: {backgroundColor: colors.primary},
+    selected: {
+      borderRadius: radii.card,
+      backgroundColor: colors.inverseSurface,
+    },
+    text: {fontSize: 16},
+    progressBadge: {position: 'absolute', top: 3, start: 4},
+    downloadBadge: {position: 'absolute', bottom: 3, end: 4},
+    todayRing: {
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      borderWidth: 2,
+      borderRadius: CELL_RADIUS,
+      borderColor: colors.accent,
+    },
+    completedTodayRing: {borderWidth: 3, borderColor: colors.accentBright},
+  });

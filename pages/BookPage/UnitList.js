@@ -1,0 +1,100 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet} from 'react-native';
+
+import Chip from '../../components/buttons/Chip';
+import CardSegment from '../../components/layout/CardSegment';
+import {Caption} from '../../components/text/Text';
+import {hasTractates} from '../../logic/bookRows';
+import {getTranslation} from '../../logic/localization/localization';
+import {spacing} from '../../styles/tokens';
+import BranchRow from './BranchRow';
+import LeafRow from './LeafRow';
+import SectionRow from './SectionRow';
+import {useUnitList} from './useUnitList';
+
+// Earlier branches must appear where the control that shows them was.
+const NO_POSITION_ANCHOR = {disabled: true};
+
+export default function UnitList({content, header}) {
+  const list = useUnitList(content);
+
+  function renderCardRow(row) {
+    return row.type === 'branch' ? (
+      <BranchRow
+        branch={row.branch}
+        isExpanded={row.isExpanded}
+        hasDivider={!row.isCardStart}
+        onToggle={content.toggleBranch}
+        onShowActions={content.showBranchActions}
+      />
+    ) : (
+      <LeafRow
+        row={row}
+        columnCount={row.type === 'grid' ? list.columnCount : 1}
+        getLeafState={list.getLeafState}
+        onPress={content.pressLeaf}
+        onShowActions={content.showLeafActions}
+      />
+    );
+  }
+
+  function renderRow({item: row}) {
+    if (row.type === 'earlier') {
+      return (
+        <Chip
+          testID="book.earlier"
+          variant="text"
+          icon="unfold-more-horizontal"
+          label={getTranslation(
+            hasTractates(content.outline[0].key)
+              ? 'book.earlierTractates'
+              : 'book.earlierParts',
+          )}
+          onPress={list.showWholeBook}
+          style={styles.earlier}
+        />
+      );
+    }
+    if (row.type === 'section') {
+      return (
+        <SectionRow
+          section={row.section}
+          onShowActions={content.showBranchActions}
+        />
+      );
+    }
+    return (
+      <CardSegment isStart={row.isCardStart} isEnd={row.isCardEnd}>
+        {renderCardRow(row)}
+      </CardSegment>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list.listRef}
+      testID="book.list"
+      data={list.rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <Caption isCentered style={styles.hint}>
+          {getTranslation('book.longPressHint')}
+        </Caption>
+      }
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      onLoad={list.revealAnchor}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  earlier: {alignSelf: 'center'},
+  hint: {
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+});
