@@ -41,26 +41,3 @@ export function createUnit(branch, leaf) {
     isListed: branch.is_listed,
   };
 }
-
-/** Returns the branch whose direct leaf has `seq`, or null. `outline` is a book's branches, depth-first. */
-export function findBranchBySeq(outline, seq) {
-  // A descendant follows its ancestors, so the last branch that contains `seq` is the deepest.
-  for (let index = outline.length - 1; index >= 0; index--) {
-    const branch = outline[index];
-    if (seq >= branch.first_seq && seq < branch.first_seq + branch.leaf_count) {
-      return branch;
-    }
-  }
-  return null;
-}
-
-/** Returns the units of a book, indexed by seq. `leavesByBranchKey` must contain every branch of `outline`. */
-export function createBookUnits(outline, leavesByBranchKey) {
-  const units = new Array(outline[0].leaf_count);
-  for (const branch of outline) {
-    for (const leaf of leavesByBranchKey[branch.key]) {
-      units[leaf.seq] = createUnit(branch, leaf);
-    }
-  }
-  return units;
-}

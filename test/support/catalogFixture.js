@@ -1,17 +1,13 @@
 // Serves the real catalog structure through the fake server, with a 600-second lesson for every unit.
 import {createHash} from 'node:crypto';
 
+import editorial from '../../server/keviut/catalog/data/editorial.json';
 import schedules from '../../server/keviut/catalog/data/schedules.json';
 import structure from '../../server/keviut/catalog/data/structure.json';
 import {HttpError} from '../fakes/server';
 import {createBookBranches} from './catalogStructure';
 
 const LESSON_SECONDS = 600;
-const THRESHOLDS_BY_RULE = {
-  streak_n: [3, 7, 30, 100, 365],
-  total_n: [1, 10, 100, 500, 1000],
-  book_done: [1, 3, 5],
-};
 
 function computeHash(text) {
   return createHash('sha256').update(text).digest('hex');
@@ -25,7 +21,7 @@ function createId(name) {
 }
 
 function getEditions(bookKey) {
-  return bookKey === 'bavli' ? ['standard', 'chavruta'] : ['standard'];
+  return editorial.books[bookKey].editions ?? ['standard'];
 }
 
 /** Returns the lesson that the fixture serves for the unit. */
@@ -43,13 +39,6 @@ export function createLesson(unitKey, edition = 'standard') {
   };
 }
 
-function findLabelKind(node) {
-  return (
-    node.leaves?.label_kind ??
-    node.children?.map(findLabelKind).findLast(Boolean)
-  );
-}
-
 function countListedLeaves(branches) {
   return branches
     .filter((branch) => branch.is_listed)
@@ -57,29 +46,40 @@ function countListedLeaves(branches) {
 }
 
 function createCollections() {
-  const kinds = [
-    ...new Set(structure.books.map((book) => book.collection_kind)),
-  ];
-  return kinds.map((kind, order) => ({
+  return Object.entries(editorial.collections).map(([kind, title], order) => ({
     id: createId(kind),
-    title_he:
-      kind === 'single'
-        ? 'חסידות, מדרש ומוסר'
-        : structure.books.find((book) => book.collection_kind === kind)
-            .title_he,
+    title_he: title,
     kind,
     order,
   }));
 }
 
+function createSchedules() {
+  const worldwideSchedules = schedules.map((schedule) => ({
+    ...schedule,
+    description_he: editorial.worldwide_schedule_descriptions[schedule.key],
+    is_worldwide: true,
+  }));
+  const defaults = {
+    is_worldwide: false,
+    units_per_day: 1,
+    skips_shabbat: false,
+    skip_dates: [],
+    seq_overrides: {},
+  };
+  return [...worldwideSchedules, ...editorial.own_schedules].map(
+    (schedule) => ({id: createId(schedule.key), ...defaults, ...schedule}),
+  );
+}
+
 function createBookRows(book, branches) {
-  const labels = structure.label_kinds[findLabelKind(book)];
+  const labels = structure.label_kinds[editorial.books[book.key].label_kind];
   return getEditions(book.key).map((edition) => ({
     id: createId(`${book.key} ${edition}`),
     key: book.key,
     collection_id: createId(book.collection_kind),
     title_he: book.title_he,
-    description_he: '',
+    description_he: editorial.books[book.key].description_he,
     edition,
     unit_count: book.unit_count,
     listed_unit_count: countListedLeaves(branches),
@@ -107,21 +107,10 @@ function createFixture() {
     books: structure.books.flatMap((book) =>
       createBookRows(book, branchesByBookKey[book.key]),
     ),
-    achievements: Object.entries(THRESHOLDS_BY_RULE).flatMap(
-      ([rule, thresholds]) =>
-        thresholds.map((threshold) => ({
-          code: `${rule}_${threshold}`,
-          title_he: `הישג ${threshold}`,
-          rule,
-          threshold,
-        })),
-    ),
-    schedules: schedules.map((schedule) => ({
-      id: createId(schedule.key),
-      description_he: '',
-      is_worldwide: true,
-      ...schedule,
+    achievements: editorial.achievements.map((achievement) => ({
+      ...achievement,
     })),
+    schedules: createSchedules(),
     branchesByBookKey,
 
     /** Returns the served array of a branch's lessons, which a test may change. */

@@ -1,6 +1,7 @@
 // Expands the real catalog structure into unit trees. e2e/catalogFixture.spec.js checks them against the server's.
 import {convertNumberToHebrew} from 'jewish-date';
 
+import editorial from '../../server/keviut/catalog/data/editorial.json';
 import structure from '../../server/keviut/catalog/data/structure.json';
 
 function createSlug(title) {
@@ -85,13 +86,10 @@ export function createBookBranches(bookKey) {
     null,
     0,
   );
-  if (bookKey === 'yerushalmi') {
-    const lastZeraimIndex = branches.findIndex(
-      ({key}) => key === 'yerushalmi/bikkurim',
-    );
-    branches.forEach((branch, index) => {
-      branch.is_listed =
-        index <= lastZeraimIndex || branch.key === 'yerushalmi/shekalim';
+  const listedSlugs = editorial.books[bookKey].listed_branches;
+  if (listedSlugs) {
+    branches.slice(1).forEach((branch) => {
+      branch.is_listed = listedSlugs.includes(branch.key.split('/')[1]);
     });
   }
   return branches;
