@@ -50,7 +50,11 @@ module.exports = {
     '/admin/dist/',
     '*.d.ts',
   ],
-  settings: {'import/ignore': ['node_modules', '\\.json$']},
+  settings: {
+    'import/extensions': ['.js', '.jsx'],
+    'import/ignore': ['node_modules'],
+    'import/resolver': {node: {extensions: ['.js', '.jsx', '.json']}},
+  },
   rules: {
     'react-hooks/rules-of-hooks': 'error',
     'react-hooks/exhaustive-deps': 'error',

@@ -1,0 +1,67 @@
+import {useEffect, useMemo, useState} from 'react';
+
+import {useCore, useStore} from '../../data/store/context';
+import {
+  getLessonFiles,
+  hasEnoughStorage,
+  isDownloaded,
+  sumFileBytes,
+} from '../../logic/downloads';
+
+const sumEntryBytes = (entries) =>
+  sumFileBytes(entries.flatMap(({lesson}) => getLessonFiles(lesson)));
+
+function summarizeEntries(entries, items) {
+  const unsavedEntries = entries.filter(
+    ({lesson}) => !items[lesson.id] || !isDownloaded(items[lesson.id]),
+  );
+  return {
+    lessonCount: entries.length,
+    savedCount: entries.length - unsavedEntries.length,
+    totalBytes: sumEntryBytes(entries),
+    unsavedBytes: sumEntryBytes(unsavedEntries),
+    isRequested: unsavedEntries.every(({lesson}) => items[lesson.id]),
+  };
+}
+
+/** Loads a branch's lessons. `summary` is null while they load, or after `error`. */
+export function useBranchDownload(branchKey) {
+  const {downloads} = useCore();
+  const items = useStore((state) => state.downloads.items);
+  const freeBytes = useStore((state) => state.downloads.freeBytes);
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [{title, entries, error}, setResult] = useState({});
+
+  useEffect(() => {
+    let isCurrent = true;
+    setResult({});
+    downloads.refreshFreeBytes();
+    downloads
+      .loadBranchLessons(branchKey)
+      .catch((loadError) => ({error: loadError}))
+      .then((result) => isCurrent && setResult(result));
+    return () => {
+      isCurrent = false;
+    };
+  }, [attemptCount, branchKey, downloads]);
+
+  const summary = useMemo(
+    () => (entries ? summarizeEntries(entries, items) : null),
+    [entries, items],
+  );
+
+  return {
+    title,
+    summary,
+    error,
+    freeBytes,
+    isStorageShort:
+      Boolean(summary) &&
+      freeBytes !== null &&
+      !hasEnoughStorage(freeBytes, summary.unsavedBytes),
+    retryLoad: () => setAttemptCount(attemptCount + 1),
+    requestDownload: () => downloads.enqueueMany(entries),
+    removeDownloads: () =>
+      downloads.removeMany(entries.map(({lesson}) => lesson.id)),
+  };
+}

@@ -1,0 +1,130 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import Chip from '../../components/buttons/Chip';
+import IconButton from '../../components/buttons/IconButton';
+import Touchable from '../../components/buttons/Touchable';
+import Icon from '../../components/Icon';
+import Divider from '../../components/layout/Divider';
+import ProgressBar from '../../components/ProgressBar';
+import {Caption, NameText} from '../../components/text/Text';
+import {useThemedStyles} from '../../components/theme';
+import {getTranslation} from '../../logic/localization/localization';
+import {radii, spacing} from '../../styles/tokens';
+import {useDownloadRow} from './useDownloadRow';
+
+export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
+  const styles = useThemedStyles(createStyles);
+  const row = useDownloadRow(item);
+  const {title, subtitle, status} = row;
+  const removeLabel = getTranslation('downloads.removeItem', {title});
+
+  return (
+    <View
+      testID={`downloads.row.${item.unitKey}`}
+      style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
+      <Swipeable
+        // A recycled row must not inherit another item's open state.
+        key={item.id}
+        overshootLeft={false}
+        // Swipeable's sides are physical: left is the end of the row.
+        renderLeftActions={() => <SwipeAction onPress={row.removeItem} />}
+        childrenContainerStyle={styles.row}>
+        <Touchable
+          aria-label={`${title}, ${subtitle}`}
+          accessibilityActions={[{name: 'delete', label: removeLabel}]}
+          onAccessibilityAction={row.removeItem}
+          onPress={row.openLesson}
+          style={styles.texts}>
+          <NameText>{title}</NameText>
+          {status.name === 'downloading' ? (
+            <ProgressBar progress={status.percent / 100} style={styles.bar} />
+          ) : (
+            <Caption
+              color={status.name === 'failed' ? 'error' : 'textSecondary'}>
+              {subtitle}
+            </Caption>
+          )}
+        </Touchable>
+        {isEditing ? (
+          <IconButton
+            icon="trash-can-outline"
+            variant="dangerText"
+            label={removeLabel}
+            onPress={row.removeItem}
+          />
+        ) : (
+          <StatusIndicator row={row} />
+        )}
+      </Swipeable>
+    </View>
+  );
+});
+
+function StatusIndicator({row: {title, status, retryItem}}) {
+  if (status.name === 'failed') {
+    return (
+      <Chip
+        icon="refresh"
+        label={getTranslation('common.retry')}
+        aria-label={getTranslation('downloads.retryItem', {title})}
+        onPress={retryItem}
+      />
+    );
+  }
+  return status.name === 'downloading' ? (
+    <Caption aria-hidden weight="semiBold" color="primary">
+      {`${status.percent}%`}
+    </Caption>
+  ) : (
+    <Icon name={status.icon} color={status.color} />
+  );
+}
+
+// Screen readers and keyboards use the row's own action or the edit mode instead.
+function SwipeAction({onPress}) {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <Touchable
+      testID="downloads.swipeDelete"
+      aria-hidden
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.swipeAction}>
+      <Icon name="trash-can-outline" color="onError" />
+      <Caption weight="bold" color="onError">
+        {getTranslation('common.delete')}
+      </Caption>
+    </Touchable>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    segment: {overflow: 'hidden', backgroundColor: colors.surface},
+    first: {borderTopStartRadius: radii.card, borderTopEndRadius: radii.card},
+    last: {
+      borderBottomStartRadius: radii.card,
+      borderBottomEndRadius: radii.card,
+    },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingEnd: spacing.lg,
+      backgroundColor: colors.surface,
+    },
+    texts: {flex: 1, paddingStart: spacing.lg, paddingVertical: spacing.md},
+    // As tall as the caption that it replaces.
+    bar: {marginVertical: 7},
+    swipeAction: {
+      minWidth: 88,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.sm,
+      backgroundColor: colors.error,
+    },
+  });
