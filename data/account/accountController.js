@@ -1,4 +1,4 @@
-import {createSlice} from '../store/store';
+import {createSlice} from '../store/createSlice';
 import {createHistoryFile} from './createHistoryFile';
 
 const PROFILE_KEY = 'account/profile';

@@ -43,9 +43,9 @@ export function createRecordsController({store, services, storage, snackbar}) {
     };
   }
 
-  function createOwnerRecordSet(setOwner) {
+  function createOwnerRecordSet(recordOwner) {
     const createdSet = createRecordSet({
-      keyPrefix: getKeyPrefix(setOwner),
+      keyPrefix: getKeyPrefix(recordOwner),
       storage,
       writeQueue,
       createUuid: () => services.createUuid(),

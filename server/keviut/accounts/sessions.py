@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -22,9 +23,9 @@ EDITOR_TOKEN_LIFETIME = timedelta(hours=8)
 SELECT_IDENTITY = (
     select(
         Account.user_key,
-        AccountSession.id,
+        AccountSession.id.label("session_id"),
         Account.email,
-        AccountSession.is_editor & Account.is_editor,
+        (AccountSession.is_editor & Account.is_editor).label("is_editor"),
         Account.progress_revision,
     )
     .join_from(AccountSession, Account)
@@ -41,13 +42,18 @@ class Identity:
     progress_revision: int
 
 
+@cache
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().token_secret.get_secret_value(), ALGORITHM)
+
+
 def create_token_error(code: str, message: str) -> ApiError:
     return ApiError(401, code, message, headers={"WWW-Authenticate": "Bearer"})
 
 
 def issue_token(user_key: UUID, session_id: UUID, email: str, expires_at: datetime) -> SessionToken:
     claims = {"sub": str(user_key), "sid": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, get_settings().token_secret.get_secret_value(), ALGORITHM)
+    token = jwt.encode(claims, get_signing_key(), ALGORITHM)
     return SessionToken(token=token, user_key=user_key, email=email, expires_at=expires_at)
 
 
@@ -63,7 +69,7 @@ async def authenticate_token(token: str) -> Identity:
         # Expiry is checked last, so that an expired token still reports a deleted account.
         claims = jwt.decode(
             token,
-            get_settings().token_secret.get_secret_value(),
+            get_signing_key(),
             algorithms=[ALGORITHM],
             options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )
@@ -79,7 +85,7 @@ async def authenticate_token(token: str) -> Identity:
         raise create_token_error("token_expired", "The token has expired")
     if row is None:
         raise create_token_error("token_revoked", "The token's session was revoked")
-    return Identity(*row)
+    return Identity(**row._asdict())
 
 
 async def start_session(

@@ -113,7 +113,7 @@ async def read_changes(identity: Identity, cursor: int, limit: int) -> dict[str,
         parameters = {"user_key": identity.user_key, "cursor": cursor, "row_count": limit + 1}
         rows = (await execute_autocommit(SELECT_CHANGES, parameters)).all()
         page["has_more"] = len(rows) > limit
-        for revision, record_type, body in rows[:limit]:
-            page[record_type].append(body)
-            page["cursor"] = revision
+        for row in rows[:limit]:
+            page[row.record_type].append(row.body)
+            page["cursor"] = row.revision
     return page

@@ -2,11 +2,16 @@ import socket
 
 import pytest
 from aiosmtpd.controller import Controller
+from redis.asyncio import Redis
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 from dev.backend.mail_server import HOST, Mailbox
 from keviut.accounts.service import get_or_create_account, grant_editor_role
 from keviut.accounts.sessions import start_session
 from keviut.database import open_transaction
+from keviut.rate_limits import create_limiter
+from keviut.redis_client import get_redis
 
 
 @pytest.fixture
@@ -61,3 +66,14 @@ def start_mail_server(unused_port, override_settings):
 @pytest.fixture
 def mailbox(start_mail_server):
     return start_mail_server()
+
+
+@pytest.fixture
+def redis_outage(database, monkeypatch, unused_port):
+    """Sends the application's Redis commands to a port where nothing listens."""
+    unreachable = Redis(host=HOST, port=unused_port, retry=Retry(NoBackoff(), retries=0))
+    with monkeypatch.context() as patch:
+        patch.setattr(get_redis(), "connection_pool", unreachable.connection_pool)
+        create_limiter.cache_clear()
+        yield
+    create_limiter.cache_clear()
