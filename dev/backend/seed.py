@@ -3,6 +3,7 @@
 from dev.backend.database import create_database
 from dev.backend.environment import load_development_settings
 from dev.backend.seed_accounts import seed_accounts
+from dev.backend.seed_catalog import seed_catalog
 from dev.backend.seed_community import seed_community
 from dev.backend.seed_donations import seed_donations
 from keviut.connections import check_redis, run_async
@@ -12,7 +13,7 @@ from keviut.settings import ConfigurationError
 
 async def seed_database() -> None:
     await check_redis()
-    for seed_domain in (seed_accounts, seed_donations, seed_community):
+    for seed_domain in (seed_catalog, seed_accounts, seed_donations, seed_community):
         async with open_transaction() as session:
             await seed_domain(session)
 

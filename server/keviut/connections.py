@@ -1,14 +1,15 @@
 """Checking and releasing the connections to PostgreSQL and Redis."""
 
 import asyncio
-from collections.abc import Awaitable
+from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
 from redis import RedisError
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from keviut.database import get_database_url, get_engine
+from keviut.database import get_database_url, get_engine, open_transaction
 from keviut.redis_client import get_redis
 from keviut.settings import ConfigurationError
 
@@ -56,3 +57,13 @@ def run_async(operation: Awaitable[Result]) -> Result:
             await close_connections()
 
     return asyncio.run(run_and_close())
+
+
+def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
+    """Like `run_async`, for an operation that is one transaction."""
+
+    async def run_operation() -> Result:
+        async with open_transaction() as session:
+            return await operation(session)
+
+    return run_async(run_operation())

@@ -1,15 +1,16 @@
 """The PostgreSQL engine, the declarative base and transaction scopes."""
 
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager
 from datetime import datetime
 from functools import cache
 from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, ColumnElement, DateTime, MetaData, Text, any_, literal, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 
 from keviut.settings import get_settings
 
@@ -29,6 +30,11 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+def equals_any(column: InstrumentedAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """Like `column.in_(values)` with a single array parameter, for lists of thousands."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def get_database_url() -> URL:

@@ -7,7 +7,16 @@ from sqlalchemy import NullPool, create_engine
 
 from keviut.database import Base, get_database_url
 
-DOMAINS = ("catalog", "admin", "accounts", "progress", "analytics", "donations", "community")
+DOMAINS = (
+    "catalog",
+    "media",
+    "admin",
+    "accounts",
+    "progress",
+    "analytics",
+    "donations",
+    "community",
+)
 
 for domain in DOMAINS:
     import_module(f"keviut.{domain}.models")
