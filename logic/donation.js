@@ -1,4 +1,6 @@
 import {isValidEmail, normalizeEmail} from './email';
+import {formatNumber} from './format';
+import {getTranslation} from './localization/localization';
 import {getRequiredTextError, normalizeInput} from './textInput';
 
 export const DEDICATION_TYPES = ['soul', 'healing', 'success'];
@@ -9,6 +11,8 @@ export const MAX_DEDICATION_NAME_LENGTH = 60;
 // The clearing service's limit for both the name and the e-mail address.
 export const MAX_RECEIPT_FIELD_LENGTH = 50;
 
+// A page stays payable for 24 hours. The last hour is left for completing it.
+const PAGE_REUSE_DURATION_MS = 23 * 60 * 60_000;
 const ID_NUMBER_LENGTH = 9;
 const NAME_CHARACTERS = /^[\p{L}\p{M} '"׳״‘’“”־–.,()-]+$/u;
 const LETTER = /\p{L}/u;
@@ -42,6 +46,10 @@ export function parseAmount(text) {
   const numberText = normalizeInput(text).replace(CURRENCY_SIGNS, '').trim();
   const match = WHOLE_AMOUNT.exec(numberText);
   return match ? Number(match[1].replace(/[, ]/g, '')) : null;
+}
+
+export function formatAmount(amountIls) {
+  return getTranslation('donate.amount', {amount: formatNumber(amountIls)});
 }
 
 // Each validator returns an error code, or null for a valid value.
@@ -100,6 +108,15 @@ export function createDonationFields(form) {
     id_number: parseIsraeliId(form.idNumber),
     receipt_email: normalizeEmail(form.receiptEmail),
   };
+}
+
+/** A failed donation can still become paid. `donation` may be null. */
+export function isUnconfirmed(donation) {
+  return donation?.status === 'pending' || donation?.status === 'failed';
+}
+
+export function isPaymentPageUsable(donation, nowMs) {
+  return nowMs - donation.createdAtMs < PAGE_REUSE_DURATION_MS;
 }
 
 /** Both display dates are inclusive dates in Israel. */

@@ -1,0 +1,43 @@
+import {createListCache} from '../storage/listCache';
+
+/**
+ * Keeps `slice[name] = {items, error}` equal to the list at `path`. `items` is
+ * null until the cache or the server provides it, and `error` is the ApiError of
+ * the last refresh.
+ */
+export function createCachedList({api, storage, slice, name, path}) {
+  const cache = createListCache(storage, name);
+  const getList = () => slice.get()[name];
+  const updateList = (changes) =>
+    slice.set({[name]: {...getList(), ...changes}});
+  let latestRefreshNumber = 0;
+
+  async function restoreItems() {
+    const items = await cache.read();
+    if (getList().items === null) {
+      updateList({items, error: null});
+    }
+  }
+
+  /** Never rejects. An older response does not replace a newer one. */
+  async function refresh() {
+    latestRefreshNumber += 1;
+    const refreshNumber = latestRefreshNumber;
+    if (getList().items === null) {
+      await restoreItems();
+    }
+    const changes = await api.anonymous.GET(path).then(
+      (items) => ({items, error: null}),
+      (error) => ({error}),
+    );
+    if (refreshNumber === latestRefreshNumber) {
+      updateList(changes);
+      if (changes.items) {
+        await cache.write(changes.items);
+      }
+    }
+  }
+
+  slice.set({[name]: {items: null, error: null}});
+  return {refresh};
+}

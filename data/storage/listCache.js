@@ -1,0 +1,43 @@
+// The largest list item is 2.3 KB, so a chunk stays below the storage's value limit.
+const CHUNK_LENGTH = 200;
+
+/** A refetchable list of any length. Neither method rejects. */
+export function createListCache(storage, name) {
+  const countKey = `cache/${name}`;
+  const getChunkKeys = (chunkCount) =>
+    Array.from({length: chunkCount}, (_, index) => `${countKey}/${index}`);
+
+  /** Resolves to null when the list is missing or unreadable. */
+  async function read() {
+    try {
+      const chunkCount = await storage.read(countKey);
+      if (!Number.isInteger(chunkCount)) {
+        return null;
+      }
+      const chunks = Object.values(
+        await storage.readMany(getChunkKeys(chunkCount)),
+      );
+      return chunks.every(Array.isArray) ? chunks.flat() : null;
+    } catch {
+      return null;
+    }
+  }
+
+  async function write(items) {
+    const chunkCount = Math.ceil(items.length / CHUNK_LENGTH);
+    const chunks = getChunkKeys(chunkCount).map((key, index) => [
+      key,
+      items.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+    ]);
+    try {
+      await storage.writeMany({
+        [countKey]: chunkCount,
+        ...Object.fromEntries(chunks),
+      });
+    } catch {
+      // The list is in the store, and the next refresh writes it again.
+    }
+  }
+
+  return {read, write};
+}

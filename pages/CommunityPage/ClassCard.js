@@ -1,0 +1,58 @@
+import {StyleSheet, View} from 'react-native';
+
+import Card from '../../components/layout/Card';
+import ListRow from '../../components/layout/ListRow';
+import {BodyText, Caption} from '../../components/text/Text';
+import {useThemedStyles} from '../../components/theme';
+import {getShortWeekdayName} from '../../logic/dateFormat';
+import {radii, spacing} from '../../styles/tokens';
+import {formatAddress, formatDistance, formatSchedule} from './classText';
+
+export default function ClassCard({item, onPress}) {
+  const styles = useThemedStyles(createStyles);
+  const address = formatAddress(item);
+  const distance =
+    item.distanceMeters === undefined
+      ? null
+      : formatDistance(item.distanceMeters);
+
+  return (
+    <Card isList>
+      <ListRow
+        testID="community.class"
+        isName
+        title={item.title_he}
+        subtitle={address}
+        aria-label={[item.title_he, formatSchedule(item), address, distance]
+          .filter(Boolean)
+          .join(', ')}
+        startElement={
+          <View style={styles.schedule}>
+            <Caption color="primary" weight="semiBold">
+              {getShortWeekdayName(item.weekday)}
+            </Caption>
+            <BodyText color="primary" weight="bold" isLeftToRight>
+              {item.time}
+            </BodyText>
+          </View>
+        }
+        endElement={distance && <Caption weight="semiBold">{distance}</Caption>}
+        hasChevron={distance === null}
+        onPress={onPress}
+        style={styles.row}
+      />
+    </Card>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    row: {paddingVertical: spacing.md},
+    schedule: {
+      minWidth: 60,
+      alignItems: 'center',
+      padding: spacing.sm,
+      borderRadius: radii.control,
+      backgroundColor: colors.surfaceVariant,
+    },
+  });

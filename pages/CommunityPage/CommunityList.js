@@ -1,0 +1,124 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+
+import ErrorState from '../../components/ErrorState';
+import Notice from '../../components/Notice';
+import Skeleton from '../../components/Skeleton';
+import StateView from '../../components/StateView';
+import {useTheme} from '../../components/theme';
+import {useCore, useStore} from '../../data/store/context';
+import {getTranslation} from '../../logic/localization/localization';
+import {spacing} from '../../styles/tokens';
+
+const SKELETON_KEYS = [1, 2, 3, 4];
+
+/**
+ * The list `name` of state.community, with its loading, empty and error states.
+ * `items` are the ones to show; `noMatchElement` replaces them when all are filtered out.
+ */
+export default function CommunityList({
+  name,
+  items,
+  renderCard,
+  emptyIcon,
+  header,
+  noMatchElement,
+}) {
+  const {community} = useCore();
+  const {colors} = useTheme();
+  const list = useStore((state) => state.community[name]);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await community.refresh();
+    setIsRefreshing(false);
+  }
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+
+  if (!list.items?.length) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.placeholder}>
+        <Placeholder {...list} name={name} icon={emptyIcon} />
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      testID={`community.${name}`}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({item}) => (
+        <View style={styles.item}>{renderCard(item)}</View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {list.error && (
+            <Notice
+              icon="cloud-off-outline"
+              message={getTranslation('community.cachedNote')}
+            />
+          )}
+          {header}
+        </View>
+      }
+      ListEmptyComponent={noMatchElement}
+      // A new order starts at the top, without following the row that was first.
+      maintainVisibleContentPosition={{disabled: true}}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function Placeholder({items, error, name, icon}) {
+  const {community} = useCore();
+
+  if (items) {
+    return (
+      <StateView
+        testID="community.empty"
+        icon={icon}
+        title={getTranslation(`community.${name}.emptyTitle`)}
+        message={getTranslation(`community.${name}.emptyMessage`)}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <ErrorState
+        testID="community.error"
+        error={error}
+        onRetry={community.refresh}
+      />
+    );
+  }
+  return SKELETON_KEYS.map((key) => <Skeleton key={key} height={88} />);
+}
+
+const styles = StyleSheet.create({
+  placeholder: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
+  content: {paddingBottom: spacing.md},
+  header: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  item: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,51 @@
+import {createValidator} from '../../components/inputs/createValidator';
+import FormTextField from '../../components/inputs/FormTextField';
+import SectionTitle from '../../components/layout/SectionTitle';
+import {
+  getIdNumberError,
+  getReceiptEmailError,
+  getReceiptNameError,
+} from '../../logic/donation';
+import {getTranslation} from '../../logic/localization/localization';
+
+export default function ReceiptFields({control, setFocus}) {
+  function getFieldProps(name, getErrorCode) {
+    return {
+      control,
+      name,
+      testID: `donate.${name}`,
+      label: getTranslation(`donate.${name}Label`),
+      validate: createValidator(getErrorCode, `donate.fieldErrors.${name}`),
+      autoCorrect: false,
+    };
+  }
+
+  return (
+    <>
+      <SectionTitle>{getTranslation('donate.receiptTitle')}</SectionTitle>
+      <FormTextField
+        {...getFieldProps('receiptName', getReceiptNameError)}
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('idNumber')}
+      />
+      <FormTextField
+        {...getFieldProps('idNumber', getIdNumberError)}
+        hint={getTranslation('donate.idNumberHint')}
+        autoComplete="off"
+        inputMode="numeric"
+        isLeftToRight
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('receiptEmail')}
+      />
+      <FormTextField
+        {...getFieldProps('receiptEmail', getReceiptEmailError)}
+        autoComplete="email"
+        autoCapitalize="none"
+        inputMode="email"
+        isLeftToRight
+        enterKeyHint="done"
+      />
+    </>
+  );
+}
