@@ -33,7 +33,7 @@ export function createDedicationsController({store, storage, api}) {
   function start() {
     unsubscribe = store.subscribe(
       selectRefreshTriggers,
-      ({isForeground}) => isActive && refresh(),
+      ({isForeground}) => isForeground && refresh(),
       {equalityFn: shallow, fireImmediately: true},
     );
   }

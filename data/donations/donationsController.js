@@ -67,7 +67,7 @@ export function createDonationsController({
       slice.set({formVersion: slice.get().formVersion + 1});
     }
     lastRequest = null;
-    if (!isResultVisible) {
+    if (!isResultVisible && submission === null) {
       snackbar.show({
         message: getTranslation('donate.paidNotice'),
         actionLabel: getTranslation('donate.details'),
