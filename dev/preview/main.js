@@ -1,4 +1,5 @@
 import './forceRightToLeft';
+import './inertHiddenScreens';
 import {createRoot} from 'react-dom/client';
 
 import App from '../../App';
