@@ -36,13 +36,18 @@ export function getDayDifference(fromDate, toDate) {
   return toDayNumber(toDate) - toDayNumber(fromDate);
 }
 
-/** Returns 0 for Sunday through 6 for Saturday. */
-export function getWeekday(date) {
-  return getDayNumberWeekday(toDayNumber(date));
+/** Returns the dates from `firstDate` up to, and excluding, `endDate`. */
+export function listDates(firstDate, endDate) {
+  const firstDayNumber = toDayNumber(firstDate);
+  return Array.from(
+    {length: toDayNumber(endDate) - firstDayNumber},
+    (_, index) => fromDayNumber(firstDayNumber + index),
+  );
 }
 
-function getDayNumberWeekday(dayNumber) {
-  const remainder = (dayNumber + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date) {
+  const remainder = (toDayNumber(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
   return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 

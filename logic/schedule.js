@@ -25,13 +25,17 @@ function countElapsedStudyDays(schedule, date) {
   const saturdayCount = schedule.skips_shabbat
     ? Math.floor((getWeekday(schedule.start_date) + dayCount) / DAYS_PER_WEEK)
     : 0;
-  const elapsedSkipDates = (schedule.skip_dates ?? []).filter(
-    (skipDate) =>
-      skipDate >= schedule.start_date &&
+  const elapsedSkipDates = new Set();
+  for (const skipDate of schedule.skip_dates ?? []) {
+    if (
       skipDate < date &&
-      !isSkippedShabbat(schedule, skipDate),
-  );
-  return dayCount - saturdayCount - new Set(elapsedSkipDates).size;
+      skipDate >= schedule.start_date &&
+      !isSkippedShabbat(schedule, skipDate)
+    ) {
+      elapsedSkipDates.add(skipDate);
+    }
+  }
+  return dayCount - saturdayCount - elapsedSkipDates.size;
 }
 
 /** Returns the seqs that `schedule` assigns to `date`; empty on a skipped date or before `start_date`. */

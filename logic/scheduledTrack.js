@@ -4,30 +4,38 @@
  */
 import {weakMapMemoize} from 'reselect';
 
-import {addDays} from './calendar';
+import {addDays, listDates} from './calendar';
 import {hasCompletionInRange} from './completions';
 import {getCycleDayCount, getNextStudyDate, getScheduledSeqs} from './schedule';
 
 const MAX_EARLY_STUDY_DAYS = 30;
 
+function getEarlyStudyDayCount(schedule, unitCount) {
+  return Math.min(
+    MAX_EARLY_STUDY_DAYS,
+    Math.floor(getCycleDayCount(schedule, unitCount) / 2),
+  );
+}
+
 /** Returns the earliest study date that completes a unit scheduled on `date`. */
 export function getEarliestStudyDate(schedule, unitCount, date) {
-  const halfCycleDayCount = Math.floor(
-    getCycleDayCount(schedule, unitCount) / 2,
-  );
-  return addDays(date, -Math.min(MAX_EARLY_STUDY_DAYS, halfCycleDayCount));
+  return addDays(date, -getEarlyStudyDayCount(schedule, unitCount));
 }
 
 // Memoized: a follow can be years old, and its backlog is recomputed after every mark.
 const listAssignments = weakMapMemoize(
   (schedule, unitCount, firstDate, endDate) => {
+    const dates = listDates(
+      getEarliestStudyDate(schedule, unitCount, firstDate),
+      endDate,
+    );
+    const earlyDayCount = getEarlyStudyDayCount(schedule, unitCount);
     const assignments = [];
-    for (let date = firstDate; date < endDate; date = addDays(date, 1)) {
-      const earliestStudyDate = getEarliestStudyDate(schedule, unitCount, date);
+    dates.slice(earlyDayCount).forEach((date, index) => {
       for (const seq of getScheduledSeqs(schedule, unitCount, date)) {
-        assignments.push({seq, date, earliestStudyDate});
+        assignments.push({seq, date, earliestStudyDate: dates[index]});
       }
-    }
+    });
     return assignments;
   },
 );

@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import {addDays} from '../../logic/calendar';
 import {getTranslation} from '../../logic/localization/localization';
 import {getScheduledSeqs} from '../../logic/schedule';
-import {getBacklog} from '../../logic/scheduledTrack';
+import {getBacklog, getBacklogSeqs} from '../../logic/scheduledTrack';
 import {
   compareFollows,
   getTrackDay,
@@ -121,6 +121,37 @@ const createBacklog = memoizeOne((tracks) =>
 /** Returns `[{unit, date, follow}]` over all loaded tracks, oldest first. */
 export function selectBacklog(state) {
   return createBacklog(selectTracks(state));
+}
+
+function isAssignedUnit({track, day}, unit) {
+  const backlogSeqs =
+    track.schedule && track.tree ? getBacklogSeqs(track, track.today) : [];
+  return (
+    backlogSeqs.includes(unit.seq) ||
+    day?.items.some((item) => item.unit.key === unit.key)
+  );
+}
+
+/** If a track assigned `unit` to today or an earlier day, returns the oldest other due unit of its book, else null. */
+export function selectNextDueUnit(state, unit) {
+  const trackDays = selectTodayTrackDays(state).filter(
+    ({track}) => track.book.key === unit.bookKey,
+  );
+  if (!trackDays.some((trackDay) => isAssignedUnit(trackDay, unit))) {
+    return null;
+  }
+  const todayItems = trackDays
+    .flatMap(({day}) => day?.items ?? [])
+    .filter((item) => !item.isCompleted);
+  const dueUnits = [...selectBacklog(state), ...todayItems].map(
+    (item) => item.unit,
+  );
+  return (
+    dueUnits.find(
+      ({key, bookKey, isListed}) =>
+        bookKey === unit.bookKey && key !== unit.key && isListed,
+    ) ?? null
+  );
 }
 
 /** Returns the first unit that `schedule` assigns to today; null when it has none or it is not loaded. */

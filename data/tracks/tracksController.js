@@ -7,8 +7,8 @@ import {createSlice} from '../store/createSlice';
 import {createFollowActions} from './followActions';
 import {
   selectActiveFollows,
-  selectBacklog,
   selectEdition,
+  selectNextDueUnit,
   selectTodayTrackDays,
   selectTracks,
 } from './selectors';
@@ -81,23 +81,11 @@ export function createTracksController({
     });
   }
 
-  /** Returns the book's oldest due unit other than `unitKey`, else the next listed unit, else null. */
+  /** After a unit of a track, returns the book's oldest due unit; otherwise the next listed unit, or null. */
   async function getNextUnitToPlay(unitKey) {
     const unit = await catalog.getUnit(unitKey);
-    await Promise.allSettled([loader.loadDay(0), loader.loadBacklog()]);
-    const state = store.getState();
-    const todayItems = selectTodayTrackDays(state).flatMap(
-      ({day}) => day?.items ?? [],
-    );
-    const dueUnit = [
-      ...selectBacklog(state),
-      ...todayItems.filter((item) => !item.isCompleted),
-    ]
-      .map((item) => item.unit)
-      .find(
-        ({key, bookKey, isListed}) =>
-          bookKey === unit?.bookKey && key !== unitKey && isListed,
-      );
+    await loadToday();
+    const dueUnit = unit && selectNextDueUnit(store.getState(), unit);
     return dueUnit ?? (await catalog.getAdjacentUnits(unitKey)).next;
   }
 

@@ -7,6 +7,7 @@ import {
   getWeekday,
   isShabbatOrYomTov,
   isYomTov,
+  listDates,
 } from '../../logic/calendar';
 import {
   formatHebrewDate,
@@ -18,13 +19,6 @@ import {readFixtureRows} from '../support/readFixtureRows';
 const israelDateFormat = new Intl.DateTimeFormat('en-CA', {
   timeZone: 'Asia/Jerusalem',
 });
-
-function listDates(firstDate, lastDate) {
-  return Array.from(
-    {length: getDayDifference(firstDate, lastDate) + 1},
-    (_, index) => addDays(firstDate, index),
-  );
-}
 
 describe('getIsraelDate', () => {
   test('equals the time zone database at any instant', () => {
@@ -41,7 +35,7 @@ describe('getIsraelDate', () => {
   });
 
   test('equals the time zone database around both possible midnights of every day', () => {
-    const timestamps = listDates('2026-01-01', '2029-12-31').flatMap((date) =>
+    const timestamps = listDates('2026-01-01', '2030-01-01').flatMap((date) =>
       ['20:59:59', '21:00:00', '21:59:59', '22:00:00'].map((time) =>
         Date.parse(`${date}T${time}Z`),
       ),
@@ -62,7 +56,7 @@ describe('holy days', () => {
         .map((row) => row.date);
 
       expect(
-        listDates('2026-01-01', '2028-12-31').filter((date) =>
+        listDates('2026-01-01', '2029-01-01').filter((date) =>
           isYomTov(date, region),
         ),
       ).toEqual(expectedDates);

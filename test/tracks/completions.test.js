@@ -109,11 +109,12 @@ test('bulk unmarking keeps dated completions', async () => {
   ]);
 });
 
-test('an undo after the records were removed writes nothing', async () => {
+test('an undo after a sign-out writes nothing', async () => {
   const core = await createTestCore();
+  await core.records.switchToAccount('learner');
   core.completions.mark(UNIT_KEY);
   const {undo} = core.completions.unmark(UNIT_KEY);
-  await core.records.removeOwnerRecords();
+  await core.records.removeAccountRecords();
 
   undo();
 
