@@ -25,6 +25,7 @@ const TERMS_PATTERNS = {
   'BSD-3-Clause': /Redistribution and use[^]*/,
   'Apache-2.0': /Apache License\s+Version 2\.0[^]*END OF TERMS AND CONDITIONS/,
   'OFL-1.1': /SIL OPEN FONT LICENSE[^]*/,
+  'Unicode-DFS-2016': /Permission is hereby granted[^]*/,
 };
 const COPYRIGHT_PATTERN = /^\s*(Copyright (\(c\)|©|\d{4}).*)$/im;
 

@@ -52,7 +52,7 @@ test('Android opens a 24-hour dialog and reports its result as HH:mm', () => {
     .mockImplementation(() => {});
   const onChange = renderPicker();
 
-  fireEvent.press(screen.getByText('open'));
+  fireEvent.press(screen.getByRole('button'));
   const [options] = open.mock.lastCall;
   options.onValueChange(
     {nativeEvent: {timestamp: PICKED_DATE.getTime()}},
