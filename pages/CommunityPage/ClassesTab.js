@@ -21,6 +21,7 @@ export default function ClassesTab() {
       <CommunityList
         name="classes"
         items={tab.classes}
+        orderKey={`${areaName}/${tab.isAwaitingPosition}`}
         emptyIcon="map-marker-outline"
         renderCard={(item) => (
           <ClassCard item={item} onPress={() => tab.setSelectedClass(item)} />

@@ -16,6 +16,7 @@ const SKELETON_KEYS = [1, 2, 3, 4];
 /**
  * The list `name` of state.community, with its loading, empty and error states.
  * `items` are the ones to show; `noMatchElement` replaces them when all are filtered out.
+ * A new `orderKey` restarts the list from its top, with rows in reading order.
  */
 export default function CommunityList({
   name,
@@ -24,6 +25,7 @@ export default function CommunityList({
   emptyIcon,
   header,
   noMatchElement,
+  orderKey,
 }) {
   const {community} = useCore();
   const {colors} = useTheme();
@@ -57,6 +59,7 @@ export default function CommunityList({
   }
   return (
     <FlashList
+      key={orderKey}
       testID={`community.${name}`}
       data={items}
       keyExtractor={(item) => item.id}
@@ -75,8 +78,6 @@ export default function CommunityList({
         </View>
       }
       ListEmptyComponent={noMatchElement}
-      // A new order starts at the top, without following the row that was first.
-      maintainVisibleContentPosition={{disabled: true}}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
