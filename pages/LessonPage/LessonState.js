@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
@@ -7,6 +6,7 @@ import Skeleton from '../../components/Skeleton';
 import StateView from '../../components/StateView';
 import {useOpenPage} from '../../components/useOpenPage';
 import {isConnectionError} from '../../data/api/ApiError';
+import {selectIsUnitPending} from '../../data/downloads/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {getTranslation} from '../../logic/localization/localization';
 import {radii, spacing} from '../../styles/tokens';
@@ -96,12 +96,7 @@ function DocumentErrorState({onRetry, ...stateProps}) {
 function OfflineState({unitKey, edition, onRetry}) {
   const {downloads} = useCore();
   const openPage = useOpenPage();
-  const [isQueued, setIsQueued] = useState(false);
-
-  function enqueueDownload() {
-    downloads.enqueueUnit(unitKey, edition);
-    setIsQueued(true);
-  }
+  const isQueued = useStore((state) => selectIsUnitPending(state, unitKey));
 
   return (
     <StateView
@@ -116,7 +111,7 @@ function OfflineState({unitKey, edition, onRetry}) {
           testID="lesson.offline.download"
           icon="download-outline"
           label={getTranslation('lesson.offline.download')}
-          onPress={enqueueDownload}
+          onPress={() => downloads.enqueueUnit(unitKey, edition)}
         />
       )}
       {onRetry ? (

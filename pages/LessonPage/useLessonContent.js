@@ -80,8 +80,9 @@ export function useLessonContent(unitKey, edition) {
 
 // Losing the network must not close a streamed PDF that is being read.
 function keepOpenDocument(content, previousContent) {
-  return {
-    ...content,
-    pdfUri: content.pdfUri ?? previousContent?.pdfUri ?? null,
-  };
+  const isSameFile =
+    content.lesson?.pdf_path === previousContent?.lesson?.pdf_path;
+  return isSameFile && !content.pdfUri
+    ? {...content, pdfUri: previousContent?.pdfUri}
+    : content;
 }

@@ -120,7 +120,8 @@ export function useLessonPage(unitKey, routeEdition) {
     edition,
     subtitle: [sourceName, editionName].filter(Boolean).join(' · '),
     isOtherEdition: Boolean(lesson) && lesson.edition !== edition,
-    canPlay: Boolean(content?.audioUri) || (isInPlayer && isPlaying),
+    canPlay:
+      hasDocument || Boolean(content?.audioUri) || (isInPlayer && isPlaying),
     isAnotherLessonPlaying:
       isPlaying && (lesson ? !isInPlayer : playingUnitKey !== unitKey),
     hasDocument,

@@ -10,9 +10,13 @@ export const LOCAL_URIS = {
   pdfUri: 'file:///documents/lesson.pdf',
 };
 
-/** Returns a core that has played UNIT_KEY, a 600 s lesson, for `playedSeconds`. */
+/**
+ * Returns a core that has streamed UNIT_KEY, a 600 s lesson, for `playedSeconds`.
+ * It is on cellular data, so the automatic download stays queued.
+ */
 export async function createPlayingCore(playedSeconds = 0) {
   const core = await createTestCore();
+  core.services.network.setState({isCellular: true});
   await core.playback.playUnit(UNIT_KEY);
   await advancePlayback(core, playedSeconds);
   return core;

@@ -259,7 +259,7 @@ describe('sync and accounts', () => {
     const core = await createPlayingCore(105);
     await core.records.switchToAccount('account-key');
 
-    await core.records.removeOwnerRecords();
+    await core.records.removeAccountRecords();
     await flushAsyncWork();
 
     expect(getPlayback(core).status).toBe('idle');
