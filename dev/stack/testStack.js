@@ -3,8 +3,6 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const {
-  VITE_PATH,
-  WEB_APP_DIRECTORIES,
   getBackendModules,
   getDatabaseUrl,
   readDevelopmentEnvironment,
@@ -92,26 +90,4 @@ async function startTestStack({logDirectory}) {
   return {stack, stop};
 }
 
-/** Builds `name` ('preview' or 'console') once per stack, and serves it. */
-async function startWebApp(stack, name) {
-  const outputDirectory = path.join(stack.stateDirectory, name);
-  const options = [WEB_APP_DIRECTORIES[name], '--outDir', outputDirectory];
-  const environment = {API_URL: stack.apiUrl};
-  if (!fs.existsSync(path.join(outputDirectory, 'index.html'))) {
-    runCommand([VITE_PATH, 'build', ...options, '--logLevel', 'error'], {
-      environment,
-    });
-  }
-  const {port} = await findFreePorts(['port']);
-  const server = startProcess(
-    [
-      ...[VITE_PATH, 'preview', ...options],
-      ...['--host', '127.0.0.1', '--port', String(port), '--strictPort'],
-    ],
-    {environment, logPath: path.join(stack.logDirectory, `${name}.log`)},
-  );
-  await server.waitForPort(port);
-  return {url: `http://127.0.0.1:${port}`, stop: server.stop};
-}
-
-module.exports = {runPythonModule, startTestStack, startWebApp};
+module.exports = {runPythonModule, startTestStack};

@@ -1,5 +1,5 @@
 const {test: base, expect} = require('@playwright/test');
-const {startWebApp} = require('../../dev/stack/testStack');
+const {startWebApp} = require('../../dev/stack/webApp');
 const {shiftClock} = require('./browser');
 const {createDevice} = require('./device');
 const {randomInt} = require('node:crypto');

@@ -33,7 +33,11 @@ async function findAccessibilityViolations(page) {
  * for each screen and colour scheme. A serious axe finding on the first screen
  * fails the test after every image is written.
  */
-async function captureScreenshots(page, name, {screens = PHONE_SCREENS} = {}) {
+async function captureScreenshots(
+  page,
+  name,
+  {screens = PHONE_SCREENS, colorSchemes = COLOR_SCHEMES} = {},
+) {
   const session = await page.context().newCDPSession(page);
   async function applyScreen({width, height, insets = {}}) {
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
@@ -42,7 +46,7 @@ async function captureScreenshots(page, name, {screens = PHONE_SCREENS} = {}) {
 
   for (const screen of screens) {
     await applyScreen(screen);
-    for (const colorScheme of COLOR_SCHEMES) {
+    for (const colorScheme of colorSchemes) {
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({
@@ -62,7 +66,7 @@ async function captureScreenshots(page, name, {screens = PHONE_SCREENS} = {}) {
       }
     }
   }
-  await page.emulateMedia({colorScheme: COLOR_SCHEMES[0]});
+  await page.emulateMedia({colorScheme: colorSchemes[0]});
   await applyScreen(screens[0]);
 }
 
