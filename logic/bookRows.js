@@ -18,6 +18,9 @@ const TRACTATE_DEPTH_BY_BOOK_KEY = new Map([
   ['mishnah', 2],
 ]);
 
+// Fewer branches than this take less room than the control that would show them.
+const MIN_EARLIER_BRANCH_COUNT = 3;
+
 export function hasTractates(bookKey) {
   return TRACTATE_DEPTH_BY_BOOK_KEY.has(bookKey);
 }
@@ -152,7 +155,13 @@ export function omitEarlierBranches(sections, branchKey) {
   const sectionIndex = sections.findIndex(
     (section) => isTarget(section.parent) || section.branches.some(isTarget),
   );
-  if (sectionIndex === -1) {
+  const branchIndex = sections
+    .flatMap((section) => [
+      ...(section.leaves?.length ? [section.parent] : []),
+      ...section.branches,
+    ])
+    .findIndex(isTarget);
+  if (branchIndex < MIN_EARLIER_BRANCH_COUNT) {
     return sections;
   }
   const [section, ...laterSections] = sections.slice(sectionIndex);

@@ -36,21 +36,22 @@ function rankName(name, contextTerms, terms, {isPrefix, isEqual}) {
   }
   const unmatchedWords = [...name];
   let equalCount = 0;
+  let hasTrailingNumeral = false;
   for (const term of terms) {
     const index = unmatchedWords.findIndex((word) => isPrefix(term, word));
     if (index >= 0) {
       equalCount += isEqual(term, unmatchedWords[index]) ? 1 : 0;
       unmatchedWords.splice(index, 1);
-      continue;
-    }
-    // A numeral after the name is a leaf number: שבת מ״ב is not the Mishnah Berurah.
-    const isAfterName = unmatchedWords.length < name.length;
-    if (
-      (isAfterName && term.number !== null) ||
-      !contextTerms.some((word) => isPrefix(term, word))
-    ) {
+      hasTrailingNumeral = false;
+    } else if (contextTerms.some((word) => isPrefix(term, word))) {
+      hasTrailingNumeral ||= term.number !== null;
+    } else {
       return null;
     }
+  }
+  // A numeral after the name is a leaf number: שבת מ״ב is not the Mishnah Berurah.
+  if (hasTrailingNumeral) {
+    return null;
   }
   if (equalCount === name.length) {
     return RANK.wholeName;

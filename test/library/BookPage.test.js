@@ -1,0 +1,171 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {selectActiveFollows} from '../../data/tracks/selectors';
+import {createLesson} from '../support/catalogFixture';
+import {createTestCore} from '../support/createTestCore';
+import {renderApp, runAndFlush} from '../support/renderApp';
+
+const press = (testID) =>
+  runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
+const longPress = (testID) =>
+  runAndFlush(() => fireEvent(screen.getByTestId(testID), 'longPress'));
+const getUnitCell = (unitKey) => screen.getByTestId(`book.unit.${unitKey}`);
+const expectCount = (text) =>
+  expect(screen.getByTestId('book.count')).toHaveTextContent(text);
+
+async function openBook(params, arrange) {
+  const core = await createTestCore();
+  await arrange?.(core);
+  await renderApp(core, 'Book', params);
+  return core;
+}
+
+describe('the opening position', () => {
+  test("is today's unit of a followed book, with earlier tractates one tap away", async () => {
+    await openBook({bookKey: 'bavli'}, (core) =>
+      core.tracks.followSchedule('daf_yomi'),
+    );
+    expect(getUnitCell('bavli/temurah/21')).toHaveAccessibleName(
+      /^דף כ״א, השיעור של היום/,
+    );
+    expect(screen.queryByTestId('book.branch.bavli/berakhot')).toBeNull();
+
+    await press('book.earlier');
+
+    expect(screen.getByTestId('book.branch.bavli/berakhot')).toBeOnTheScreen();
+  });
+
+  test('is the first unfinished unit of any other book', async () => {
+    await openBook({bookKey: 'bavli'}, (core) =>
+      core.completions.markBulk(
+        Array.from({length: 63}, (_, index) => `bavli/berakhot/${index + 2}`),
+      ),
+    );
+
+    expect(
+      screen.getByTestId('book.branch.bavli/berakhot'),
+    ).toHaveAccessibleName('ברכות, הושלם');
+    expect(getUnitCell('bavli/shabbat/2')).toBeOnTheScreen();
+  });
+
+  test("moves to today's worldwide unit with the jump control", async () => {
+    await openBook({bookKey: 'bavli'});
+
+    await press('book.jump');
+
+    expect(getUnitCell('bavli/temurah/21')).toBeOnTheScreen();
+  });
+});
+
+test('completed and partly heard units are named as such', async () => {
+  await openBook({bookKey: 'bavli', branchKey: 'bavli/berakhot'}, (core) => {
+    core.completions.mark('bavli/berakhot/2');
+    core.records.save('progressEntries', {
+      id: createLesson('bavli/berakhot/3').id,
+      unit_key: 'bavli/berakhot/3',
+      listened_seconds: 60,
+      position_seconds: 60,
+      count_started_at: new Date().toISOString(),
+    });
+  });
+
+  expect(getUnitCell('bavli/berakhot/2')).toHaveAccessibleName('דף ב׳, נלמד');
+  expect(getUnitCell('bavli/berakhot/3')).toHaveAccessibleName(
+    'דף ג׳, באמצע ההאזנה',
+  );
+  expect(getUnitCell('bavli/berakhot/4')).toHaveAccessibleName('דף ד׳');
+});
+
+test('a downloaded unit is named as such', async () => {
+  const core = await openBook({bookKey: 'bavli'});
+
+  await runAndFlush(() =>
+    core.downloads.enqueueUnit('bavli/berakhot/2', 'standard'),
+  );
+
+  expect(getUnitCell('bavli/berakhot/2')).toHaveAccessibleName(
+    'דף ב׳, שמור במכשיר',
+  );
+});
+
+describe('bulk marking', () => {
+  test('marks a tractate in one action, and undo reverts it', async () => {
+    await openBook({bookKey: 'bavli'});
+
+    await press('book.options.bavli/berakhot');
+    await press('book.action.markAll');
+    expectCount('63 מתוך 2,711 דפים');
+
+    await press('snackbar.action');
+    expectCount('0 מתוך 2,711 דפים');
+  });
+
+  test('marks only the listed units of a whole book', async () => {
+    const core = await openBook({bookKey: 'yerushalmi'});
+
+    await press('book.options');
+    await press('book.action.markAll');
+
+    const {books} = core.store.getState().catalog;
+    expect(core.store.getState().records.completions.size).toBe(
+      books.find(({key}) => key === 'yerushalmi').listed_unit_count,
+    );
+    expect(screen.getByTestId('book.percentage')).toHaveTextContent('100%');
+  });
+
+  test('marks a range that was selected backwards', async () => {
+    await openBook({bookKey: 'bavli'});
+
+    await longPress('book.unit.bavli/berakhot/10');
+    await press('book.action.selectRange');
+    await press('book.unit.bavli/berakhot/4');
+    await press('book.range.mark');
+
+    expectCount('7 מתוך 2,711 דפים');
+    expect(screen.queryByTestId('book.range')).toBeNull();
+  });
+
+  test('unmarking a tractate keeps its dated completions', async () => {
+    await openBook({bookKey: 'bavli'}, (core) => {
+      core.completions.mark('bavli/berakhot/2');
+      core.completions.markBulk(['bavli/berakhot/3', 'bavli/berakhot/4']);
+    });
+
+    await press('book.options.bavli/berakhot');
+    await press('book.action.unmarkAll');
+
+    expectCount('1 מתוך 2,711 דפים');
+  });
+});
+
+test('the follow toggle offers the tracks when off', async () => {
+  await openBook({bookKey: 'bavli'});
+
+  await press('book.follow');
+
+  expect(screen.getByText('לפי לוח קבוע')).toBeOnTheScreen();
+});
+
+test('the follow toggle removes the only track when on', async () => {
+  const core = await openBook({bookKey: 'bavli'}, ({tracks}) =>
+    tracks.followSchedule('daf_yomi'),
+  );
+
+  await press('book.follow');
+
+  expect(selectActiveFollows(core.store.getState())).toEqual([]);
+});
+
+test('the edition switch selects the study-partner edition', async () => {
+  const core = await openBook({bookKey: 'bavli'});
+
+  await press('book.edition.chavruta');
+
+  expect(core.tracks.getEdition('bavli')).toBe('chavruta');
+});
+
+test('a book that is not in the catalog says so', async () => {
+  await openBook({bookKey: 'unknown'});
+
+  expect(screen.getByTestId('book.missing')).toBeOnTheScreen();
+});
