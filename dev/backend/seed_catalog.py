@@ -9,6 +9,7 @@ from sqlalchemy.orm import selectinload
 
 from dev.backend.sample_audio import write_sample_audio
 from dev.backend.sample_pdf import write_sample_pdf
+from keviut.admin.audit import AuditLog
 from keviut.catalog.lesson_files import attach_files
 from keviut.catalog.loader import load_catalog
 from keviut.catalog.models import Book, Lesson, Unit
@@ -58,4 +59,4 @@ async def seed_catalog(session: AsyncSession) -> None:
     (await fetch_book(session, "mishnah_berurah")).sponsor_text = SAMPLE_SPONSOR_TEXT
     with TemporaryDirectory() as directory:
         await attach_sample_lessons(session, Path(directory))
-    await publish_lessons(session, true())
+    await publish_lessons(AuditLog(session, None), true())

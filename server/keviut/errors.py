@@ -12,6 +12,7 @@ from pydantic import BaseModel
 from redis import RedisError
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 MAX_REPORTED_PROBLEM_COUNT = 100
 CODES_BY_STATUS = {
@@ -80,6 +81,8 @@ def convert_exception(error: Exception) -> ApiError:
                 for problem in error.errors()[:MAX_REPORTED_PROBLEM_COUNT]
             ]
             return ApiError(422, "invalid_request", "Validation failed", {"problems": problems})
+        case ClientDisconnect():
+            return ApiError(400, "invalid_request", "The client disconnected before the body ended")
         case sqlalchemy_errors.DataError():
             return ApiError(422, "invalid_request", "A value is out of range or contains NUL")
         case sqlalchemy_errors.OperationalError() | sqlalchemy_errors.TimeoutError() | RedisError():
@@ -98,6 +101,7 @@ def register_error_handlers(app: FastAPI) -> None:
         ApiError,
         HTTPException,
         RequestValidationError,
+        ClientDisconnect,
         sqlalchemy_errors.DataError,
         sqlalchemy_errors.OperationalError,
         sqlalchemy_errors.TimeoutError,

@@ -4,7 +4,17 @@ from collections.abc import Mapping, Sequence
 from typing import Any, Generic, Literal, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field
-from sqlalchemy import Select, SQLColumnExpression, func, inspect, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    func,
+    inspect,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.database import Base
@@ -43,7 +53,7 @@ class PatchModel(BaseModel):
 OMITTED: Any = Field(default_factory=lambda: None)
 
 
-def apply_changes(row: Base, patch: BaseModel) -> dict[str, Any]:
+def apply_changes(row: object, patch: BaseModel) -> dict[str, Any]:
     """Assign the fields that `patch` sets. Return `{field: {from, to}}` for those that changed."""
     changes = {}
     for name, value in patch.model_dump(exclude_unset=True).items():
@@ -62,15 +72,21 @@ async def get_or_raise(
     return row
 
 
+def build_search_condition(
+    text: str, search_columns: Sequence[SQLColumnExpression[Any]]
+) -> ColumnElement[bool]:
+    """True for the rows in which each word of `text` occurs in one of `search_columns`."""
+    conditions = [
+        or_(*(column.icontains(word, autoescape=True) for column in search_columns))
+        for word in (text.split() if search_columns else ())
+    ]
+    return and_(true(), *conditions)
+
+
 def apply_search(
     statement: Select[Any], text: str, search_columns: Sequence[SQLColumnExpression[Any]]
 ) -> Select[Any]:
-    """Keep the rows in which each word of `text` occurs in one of `search_columns`."""
-    for word in text.split() if search_columns else ():
-        statement = statement.where(
-            or_(*(column.icontains(word, autoescape=True) for column in search_columns))
-        )
-    return statement
+    return statement.where(build_search_condition(text, search_columns))
 
 
 async def fetch_page(

@@ -99,7 +99,4 @@ class DirectoryImport:
     async def publish(self, unit_keys: Collection[str]) -> PublicationResult:
         async with open_transaction() as session:
             condition = equals_any(Unit.key, unit_keys) & (Lesson.edition == self.edition)
-            result = await publish_lessons(session, condition)
-            if result.changed_count:
-                AuditLog(session, None).record("publish", "lessons", details=result.model_dump())
-        return result
+            return await publish_lessons(AuditLog(session, None), condition)

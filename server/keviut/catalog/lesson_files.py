@@ -26,7 +26,7 @@ class StoredFile(NamedTuple):
 
 
 def get_lesson_id(unit_key: str, edition: Edition) -> UUID:
-    """The id is derived, so that progress also survives deleting a lesson and uploading it again."""
+    """The id is derived, so that progress survives deleting a lesson and uploading it again."""
     return uuid5(LESSON_ID_NAMESPACE, f"{unit_key}:{edition}")
 
 

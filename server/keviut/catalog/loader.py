@@ -43,8 +43,8 @@ def read_data_file(name: str) -> Any:
 
 def add_numbered_leaves(parent: Node, leaves: JsonObject) -> None:
     words = read_data_file("structure")["label_kinds"][leaves["label_kind"]]
-    last_numbers = dict(leaves.get("merged_ranges", []))
-    number = leaves["first_number"]
+    last_numbers: dict[int, int] = dict(leaves.get("merged_ranges", []))
+    number: int = leaves["first_number"]
     while number <= leaves["last_number"]:
         last_number = last_numbers.get(number, number)
         leaf_word = words["singular_he" if last_number == number else "plural_he"]

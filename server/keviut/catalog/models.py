@@ -4,12 +4,13 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, Date, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from keviut.database import Base
 
 CollectionKind = Literal["bavli", "yerushalmi", "mishnah", "mb", "rambam", "single"]
 Edition = Literal["standard", "chavruta"]
+LessonStatus = Literal["incomplete", "draft", "scheduled", "published"]
 AchievementRule = Literal["streak_n", "book_done", "total_n"]
 
 
@@ -61,6 +62,10 @@ class Book(Base):
     editions: Mapped[list["BookEdition"]] = relationship(
         lazy="raise", cascade="all, delete-orphan", order_by="BookEdition.edition.desc()"
     )
+
+    @property
+    def edition_names(self) -> list[Edition]:
+        return sorted((row.edition for row in self.editions), reverse=True)
 
 
 class BookEdition(Base):
@@ -120,6 +125,8 @@ class Lesson(Base):
     pdf_bytes: Mapped[int | None]
     published_at: Mapped[datetime | None] = mapped_column(index=True)
     updated_at: Mapped[datetime]
+    # Loaded on request, from `publishing.build_status_expression`.
+    status: Mapped[LessonStatus] = query_expression()
 
     unit: Mapped[Unit] = relationship(lazy="raise")
 

@@ -1,0 +1,1 @@
+"""The /admin endpoints for books, units, lessons, schedules and achievements."""
