@@ -9,6 +9,7 @@ from pathlib import Path
 import av
 
 from keviut.media.files import InvalidMediaError
+from keviut.media.mp3 import is_truncated_mp3
 
 OPEN_OPTIONS = {
     # Playlist formats would make FFmpeg open other files and URLs.
@@ -19,31 +20,11 @@ OPEN_OPTIONS = {
 }
 PLAYABLE_CODECS = {"mp3", "aac"}
 DURATION_TOLERANCE_SECONDS = 1
-MAX_MP3_FRAME_BYTES = 1441
-MP3_FRAME_COUNT_TAGS = (b"Xing", b"Info", b"VBRI")
-MPEG_1_KILOBIT_RATES = (0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320, 0)
-MPEG_2_KILOBIT_RATES = (0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160, 0)
 
 
-def read_bytes(path: Path, start: int, end: int) -> bytes:
+def has_mp4_signature(path: Path) -> bool:
     with path.open("rb") as file:
-        file.seek(start)
-        return file.read(end - start)
-
-
-def has_frame_count_tag(path: Path, first_packet_offset: int) -> bool:
-    """The tag is in an MP3's first frame, which the demuxer then skips."""
-    frame = read_bytes(path, max(0, first_packet_offset - MAX_MP3_FRAME_BYTES), first_packet_offset)
-    return any(tag in frame for tag in MP3_FRAME_COUNT_TAGS)
-
-
-def is_partial_mp3_frame(frame: bytes, frame_seconds: float) -> bool:
-    """Compare the frame's length with the one that its header's bit rate implies."""
-    if len(frame) < 4 or frame[0] != 0xFF:
-        return False
-    is_mpeg_1 = frame[1] & 0b1000
-    kilobit_rate = (MPEG_1_KILOBIT_RATES if is_mpeg_1 else MPEG_2_KILOBIT_RATES)[frame[2] >> 4]
-    return len(frame) < int(frame_seconds * kilobit_rate * 1000 / 8)
+        return file.read(8)[4:] == b"ftyp"
 
 
 def measure_container(container: av.container.InputContainer, path: Path) -> tuple[str, int]:
@@ -52,27 +33,28 @@ def measure_container(container: av.container.InputContainer, path: Path) -> tup
     if stream is None or stream.time_base is None or codec not in PLAYABLE_CODECS:
         raise InvalidMediaError("not_audio", f"expected MP3 or AAC audio, found codec {codec}")
 
-    packets = (packet for packet in container.demux(stream) if packet.size)
-    first_packet = last_packet = next(packets, None)
-    if first_packet is None or last_packet is None:
+    first_offset, last_packet, packet_count, tick_count = 0, None, 0, 0
+    for packet in container.demux(stream):
+        if packet.size:
+            first_offset = first_offset if packet_count else packet.pos or 0
+            last_packet = packet
+            packet_count += 1
+            tick_count += packet.duration or 0
+    if last_packet is None:
         raise InvalidMediaError("truncated_file", "the file ends before its first audio packet")
-    tick_count = first_packet.duration or 0
-    for last_packet in packets:
-        tick_count += last_packet.duration or 0
     seconds = float(tick_count * stream.time_base)
 
-    extension = "mp3" if container.format.name == "mp3" else "m4a"
-    if extension == "m4a" or has_frame_count_tag(path, first_packet.pos or 0):
-        declared_seconds = float((stream.duration or 0) * stream.time_base)
-        if seconds < declared_seconds - DURATION_TOLERANCE_SECONDS:
-            message = f"the header declares {declared_seconds:.0f} s, the file has {seconds:.0f} s"
-            raise InvalidMediaError("truncated_file", message)
-    elif is_partial_mp3_frame(
-        bytes(last_packet), float((last_packet.duration or 0) * stream.time_base)
-    ):
-        raise InvalidMediaError(
-            "truncated_file", f"the file ends inside a frame, at {seconds:.0f} s"
+    if container.format.name == "mp3":
+        extension = "mp3"
+        is_truncated = is_truncated_mp3(
+            path, first_offset, bytes(last_packet), packet_count, seconds
         )
+    else:
+        extension = "m4a"
+        declared_seconds = (stream.duration or 0) * stream.time_base
+        is_truncated = seconds < declared_seconds - DURATION_TOLERANCE_SECONDS
+    if is_truncated:
+        raise InvalidMediaError("truncated_file", f"the audio is cut off after {seconds:.0f} s")
     return extension, max(1, round(seconds))
 
 
@@ -83,6 +65,6 @@ def measure_audio(path: Path) -> tuple[str, int]:
             return measure_container(container, path)
     except av.FFmpegError as error:
         # An M4A usually has its index at the end, so a truncated one fails to open.
-        if read_bytes(path, 4, 8) == b"ftyp":
+        if has_mp4_signature(path):
             raise InvalidMediaError("truncated_file", "the M4A file has no valid index") from error
         raise InvalidMediaError("not_audio", "the content is not MP3 or M4A audio") from error
