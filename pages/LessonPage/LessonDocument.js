@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     borderBottomEndRadius: radii.control,
   },
   dimmer: {
-    backgroundColor: 'rgba(12, 22, 22, 0.28)',
+    backgroundColor: 'rgba(36, 26, 8, 0.24)',
     pointerEvents: 'none',
   },
   overlay: {position: 'absolute', backgroundColor: 'rgba(20, 41, 42, 0.88)'},

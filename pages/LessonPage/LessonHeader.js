@@ -101,16 +101,16 @@ function AdjacentButton({direction, unit, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  header: {paddingHorizontal: spacing.xs},
+  header: {paddingHorizontal: spacing.xs, marginBottom: -spacing.xs},
   row: {flexDirection: 'row', alignItems: 'center'},
-  // The two texts sit close together, between rows of full-size touch targets.
-  title: {flex: 1, alignSelf: 'flex-end'},
-  subtitle: {flex: 1, alignSelf: 'flex-start'},
+  title: {flex: 1},
+  subtitle: {flex: 1, alignSelf: 'flex-start', marginTop: spacing.xs},
   adjacent: {
     minWidth: 76,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
   reversed: {flexDirection: 'row-reverse'},

@@ -81,7 +81,8 @@ function Lesson({unitKey, edition}) {
       <View
         style={[
           styles.reader,
-          (isFullScreen || isLandscape) && {marginBottom: insets.bottom},
+          isLandscape && {marginBottom: bottomInset},
+          isFullScreen && {marginBottom: insets.bottom},
         ]}>
         {page.isAnotherLessonPlaying && !isFullScreen && (
           <MiniPlayer testID="lesson.miniPlayer" />
