@@ -38,7 +38,7 @@ export default function UnitPicker({
         testID="follow.picker.back"
         icon="arrow-right"
         title={branch.label_he}
-        aria-label={getTranslation('common.back')}
+        aria-label={`${getTranslation('common.back')}: ${branch.label_he}`}
         hasChevron={false}
         onPress={() =>
           branchKey === bookKey

@@ -46,7 +46,7 @@ test('first launch', async ({app, page}) => {
   await page.route('**/api/catalog', () => {});
   await app.setOffline(false);
   await expect(page.getByTestId('today.offline')).toBeHidden();
-  await capture(page, 'loading', 'today.date');
+  await capture(page, 'loading', 'today.skeleton');
 
   await page.route('**/api/catalog', (route) =>
     route.fulfill({status: 503, json: {code: 'service_unavailable'}}),
@@ -106,6 +106,7 @@ test('a finished day and a finished book', async ({app, page}) => {
 
 test('several units a day, and offline', async ({app, page}) => {
   await app.launch();
+  await app.run(({core}) => core.settings.update({autoDownload: false}));
   await followSchedule(app, 'rambam_three_chapters', {
     started_at: '2027-01-12',
   });

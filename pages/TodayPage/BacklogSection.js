@@ -36,7 +36,9 @@ export default function BacklogSection({today}) {
           testID="today.backlog.playOldest"
           icon="play"
           label={getTranslation('today.backlog.playOldest')}
-          aria-label={getTranslation('today.backlog.playOldestLabel')}
+          aria-label={getTranslation('today.backlog.playOldestLabel', {
+            unit: oldestUnit.title,
+          })}
           onPress={() =>
             playback.playUnit(oldestUnit.key, {
               edition: tracks.getEdition(oldestUnit.bookKey),

@@ -10,6 +10,7 @@ import {FEATURED_COLORS} from './cardColors';
 import CoverButton from './CoverButton';
 import ListeningBar from './ListeningBar';
 import {formatLessonLength, getLessonState, joinDetails} from './unitDetails';
+import useIsNarrow from './useIsNarrow';
 import useMarkProps from './useMarkProps';
 import useUnitLesson from './useUnitLesson';
 
@@ -43,6 +44,10 @@ export default function FeaturedUnit({
   ]);
   const Title =
     unit.title.length > MAX_LARGE_TITLE_LENGTH ? Heading : PageTitle;
+  const playText = getTranslation(
+    `today.unit.${getPlayTextKey(unitLesson, isCompleted)}`,
+  );
+  const isNarrow = useIsNarrow();
   const {text, secondary} = FEATURED_COLORS;
 
   return (
@@ -88,22 +93,32 @@ export default function FeaturedUnit({
             testID="today.card.play"
             variant="inverse"
             icon={unitLesson.playIcon}
-            label={getTranslation(
-              `today.unit.${getPlayTextKey(unitLesson, isCompleted)}`,
-            )}
-            aria-label={unitLesson.playLabel}
+            label={playText}
+            aria-label={`${playText}: ${unit.title}`}
             onPress={unitLesson.togglePlay}
             style={styles.play}
           />
-          <Button
-            testID="today.card.pdf"
-            variant="inverseTonal"
-            icon="file-document-outline"
-            label={getTranslation('today.unit.pdf')}
-            aria-label={unitLesson.pdfLabel}
-            onPress={unitLesson.openLesson}
-            style={styles.pdf}
-          />
+          {isNarrow ? (
+            <IconButton
+              testID="today.card.pdf"
+              variant="inverseTonal"
+              isSquare
+              size={48}
+              icon="file-document-outline"
+              label={unitLesson.pdfLabel}
+              onPress={unitLesson.openLesson}
+            />
+          ) : (
+            <Button
+              testID="today.card.pdf"
+              variant="inverseTonal"
+              icon="file-document-outline"
+              label={getTranslation('today.unit.pdf')}
+              aria-label={unitLesson.pdfLabel}
+              onPress={unitLesson.openLesson}
+              style={styles.pdf}
+            />
+          )}
           <IconButton
             testID="today.card.mark"
             variant="inverseTonal"
@@ -140,7 +155,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   state: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  play: {flexGrow: 3, paddingHorizontal: spacing.sm},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  play: {flexGrow: 3, flexShrink: 1, paddingHorizontal: spacing.sm},
   pdf: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });

@@ -1,5 +1,5 @@
 import {Fragment} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import Card from '../../components/layout/Card';
@@ -15,9 +15,10 @@ import TrackFooter from './TrackFooter';
 import TrackSkeleton from './TrackSkeleton';
 import {joinDetails} from './unitDetails';
 import UnitRow from './UnitRow';
+import useIsNarrow from './useIsNarrow';
 
-// Below this width, a cover and three buttons leave too little room for the title.
-const MIN_WIDTH_WITH_COVER = 360;
+// The book's title joins the track's name only while both fit on one line.
+const MAX_OVERLINE_LENGTH = 28;
 
 /** One track on one date. `day` is null while it loads, and after a failed load. */
 export default function TrackCard({
@@ -81,9 +82,8 @@ export default function TrackCard({
 }
 
 function formatTrackOverline({name, schedule, book}) {
-  return schedule && !name.includes(book.title_he)
-    ? joinDetails([name, book.title_he])
-    : name;
+  const overline = joinDetails([name, book.title_he]);
+  return schedule && overline.length <= MAX_OVERLINE_LENGTH ? overline : name;
 }
 
 function TrackHeading({track, title, isFeatured, colors}) {
@@ -101,7 +101,7 @@ function TrackHeading({track, title, isFeatured, colors}) {
 }
 
 function TrackUnits({track, items, isFeatured, colors, divider}) {
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   function renderRows(rowItems) {
     return rowItems.map((item) => (
@@ -131,14 +131,13 @@ function TrackUnits({track, items, isFeatured, colors, divider}) {
     );
   }
   if (items.length === 1) {
-    const hasCover = width / fontScale >= MIN_WIDTH_WITH_COVER;
     return (
       <UnitRow
         testID="today.row"
         {...items[0]}
         isProminent
         overline={track.name}
-        cover={hasCover && <CoverButton book={track.book} width={44} />}
+        cover={!isNarrow && <CoverButton book={track.book} width={44} />}
       />
     );
   }

@@ -5,6 +5,7 @@ import {HttpError} from '../fakes/server';
 import {
   createTestCore,
   createTestServices,
+  flushAsyncWork,
   restartTestCore,
 } from '../support/createTestCore';
 import {renderApp, runAndFlush} from '../support/renderApp';
@@ -246,4 +247,19 @@ test('D6: with the whole catalog cached under the value limit, Today and Library
 
   await runAndFlush(() => core.pageRequests.open('Library'));
   expect(screen.getByText('תלמוד ירושלמי')).toBeOnTheScreen();
+});
+
+test('a launch for a Daf Yomi learner reads less than 400 KB before the card is complete', async () => {
+  const firstCore = await createTestCore();
+  const {keyValueStorage, server} = firstCore.services;
+  firstCore.tracks.followSchedule('daf_yomi');
+  await firstCore.catalog.getLesson('bavli/temurah/21');
+  await flushAsyncWork();
+  server.isHanging = true;
+  keyValueStorage.readByteCount = 0;
+
+  await renderApp(await restartTestCore(firstCore));
+
+  expect(screen.getByText(/^10 דק׳/)).toBeOnTheScreen();
+  expect(keyValueStorage.readByteCount).toBeLessThan(400_000);
 });

@@ -1,0 +1,65 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {selectActiveFollows} from '../../data/tracks/selectors';
+import {createTestCore} from '../support/createTestCore';
+import {renderApp, runAndFlush} from '../support/renderApp';
+
+function press(testID) {
+  return runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
+}
+
+async function openSheet(core, bookKey) {
+  await renderApp(core, 'Book', {bookKey});
+  await press('book.chooseTrack');
+}
+
+function getFollows(core) {
+  return selectActiveFollows(core.store.getState());
+}
+
+test("follows one of the book's schedules, each shown with its description", async () => {
+  const core = await createTestCore();
+  await openSheet(core, 'mishneh_torah');
+  expect(screen.getByText(/וכל משנה תורה בפחות משנה/)).toBeOnTheScreen();
+
+  await press('follow.schedule.rambam_three_chapters');
+
+  expect(getFollows(core)).toMatchObject([
+    {id: 'schedule:rambam_three_chapters', started_at: '2027-01-10'},
+  ]);
+});
+
+test("unfollows one track and keeps the book's other track", async () => {
+  const core = await createTestCore();
+  core.tracks.followSchedule('daf_yomi');
+  core.tracks.followSelfPaced({
+    bookKey: 'bavli',
+    startUnitKey: 'bavli/berakhot/2',
+    unitsPerDay: 1,
+  });
+  await openSheet(core, 'bavli');
+
+  await press('follow.selfPaced.unfollow');
+
+  expect(getFollows(core)).toMatchObject([{id: 'schedule:daf_yomi'}]);
+});
+
+test('starts a self-paced track from a picked unit, among listed branches only', async () => {
+  const core = await createTestCore();
+  await openSheet(core, 'yerushalmi');
+  await press('follow.selfPaced.startUnit');
+  expect(screen.queryByTestId('follow.picker.yerushalmi/shabbat')).toBeNull();
+
+  await press('follow.picker.yerushalmi/shekalim');
+  await press('follow.picker.yerushalmi/shekalim/5');
+  await press('follow.selfPaced.pace.3');
+  await press('follow.selfPaced.save');
+
+  expect(getFollows(core)).toMatchObject([
+    {
+      id: 'book:yerushalmi',
+      start_unit_key: 'yerushalmi/shekalim/5',
+      units_per_day: 3,
+    },
+  ]);
+});
