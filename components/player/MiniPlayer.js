@@ -99,10 +99,7 @@ function Summary({unit, status, testID}) {
   return (
     <Touchable
       testID={testID}
-      aria-label={getTranslation('lesson.miniPlayer.open', {
-        title: unit.title,
-        status: statusText,
-      })}
+      accessibilityHint={getTranslation('lesson.miniPlayer.open')}
       onPress={() => openPage('Lesson', {unitKey: unit.key})}
       style={styles.summary}>
       <BookCover bookKey={unit.bookKey} width={32} />
