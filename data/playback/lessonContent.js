@@ -1,5 +1,4 @@
 import {getBookKey} from '../../logic/units';
-import {selectItems} from '../downloads/selectors';
 
 /**
  * @typedef {object} LessonContent
@@ -26,30 +25,14 @@ export function createContentLoader({store, api, catalog, tracks, downloads}) {
     };
   }
 
-  // A download keeps its own copy of the lesson, which outlives the catalog's cache.
-  async function getLesson(unitKey, edition) {
-    try {
-      return await catalog.getLesson(unitKey, edition);
-    } catch (error) {
-      const item = selectItems(store.getState()).find(
-        ({lesson}) =>
-          lesson?.unit_key === unitKey && lesson.edition === edition,
-      );
-      if (!item) {
-        throw error;
-      }
-      return item.lesson;
-    }
-  }
-
   /**
-   * Rejects with ApiError if the lesson is neither on the device nor reachable.
+   * Rejects with ApiError if the lesson is neither cached nor reachable.
    *
    * @param {string} [edition] Defaults to the edition chosen for the book.
    * @returns {Promise<LessonContent>}
    */
   async function loadContent(unitKey, edition) {
-    const lesson = await getLesson(
+    const lesson = await catalog.getLesson(
       unitKey,
       edition ?? tracks.getEdition(getBookKey(unitKey)),
     );
