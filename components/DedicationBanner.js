@@ -67,9 +67,10 @@ function RotatingBanner({dedications}) {
   );
 }
 
-// The card overlaps an invisible copy of the longest one, so rotating never moves the page.
+// An invisible copy of the longest card takes no width and sets the row's height,
+// so rotating never moves the page.
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  spacer: {width: '100%', opacity: 0},
-  card: {width: '100%', marginStart: '-100%'},
+  spacer: {width: '100%', marginHorizontal: '-50%', opacity: 0},
+  card: {width: '100%'},
 });

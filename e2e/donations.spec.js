@@ -26,6 +26,7 @@ test('a donor pays on the hosted page and sees the banner', async ({
     await banner.click();
     expect(await banner.innerText()).toContain('לעילוי נשמת רבקה בת בתואל');
   }).toPass();
+  await expect(banner).toBeInViewport({ratio: 1});
 });
 
 test('a declined payment is retried on the same page', async ({app, page}) => {

@@ -6,10 +6,11 @@ import {BodyText, Caption} from '../../components/text/Text';
 import {useThemedStyles} from '../../components/theme';
 import {getShortWeekdayName} from '../../logic/dateFormat';
 import {radii, spacing} from '../../styles/tokens';
-import {formatAddress, formatDistance, formatSchedule} from './classText';
+import {formatAddress, formatDistance} from './classText';
 
 export default function ClassCard({item, onPress}) {
   const styles = useThemedStyles(createStyles);
+  const weekday = getShortWeekdayName(item.weekday);
   const address = formatAddress(item);
   const distance =
     item.distanceMeters === undefined
@@ -23,13 +24,13 @@ export default function ClassCard({item, onPress}) {
         isName
         title={item.title_he}
         subtitle={address}
-        aria-label={[item.title_he, formatSchedule(item), address, distance]
+        aria-label={[weekday, item.time, item.title_he, address, distance]
           .filter(Boolean)
           .join(', ')}
         startElement={
           <View style={styles.schedule}>
             <Caption color="primary" weight="semiBold">
-              {getShortWeekdayName(item.weekday)}
+              {weekday}
             </Caption>
             <BodyText color="primary" weight="bold" isLeftToRight>
               {item.time}

@@ -40,9 +40,6 @@ function GroupLinkCard({link}) {
       <ListRow
         testID="community.groupLink"
         role="link"
-        aria-label={getTranslation('community.groupLinks.openLabel', {
-          theme: link.theme_he,
-        })}
         isName
         title={link.theme_he}
         subtitle={getUrlHost(link.url)}

@@ -55,8 +55,8 @@ describe('classes', () => {
   test('are sorted by distance', async () => {
     await renderApp(core, 'Community');
     expect(listClassLabels()).toEqual([
-      'הדף היומי, יום ראשון בשעה 20:30, ירושלים, 400 מ׳',
-      'פרקי אבות, יום ראשון בשעה 20:30, חיפה, 116 ק״מ',
+      'יום א׳, 20:30, הדף היומי, ירושלים, 400 מ׳',
+      'יום א׳, 20:30, פרקי אבות, חיפה, 116 ק״מ',
     ]);
   });
 
