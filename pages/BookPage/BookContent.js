@@ -18,7 +18,7 @@ export default function BookContent({book, branchKey}) {
       {jumpUnit && (
         <IconButton
           testID="book.jump"
-          icon={todayUnits.length > 0 ? 'calendar-today' : 'bookmark-outline'}
+          icon={todayUnits.length > 0 ? 'calendar-today' : 'target'}
           label={getTranslation(
             todayUnits.length > 0 ? 'book.jump.today' : 'book.jump.next',
           )}

@@ -89,7 +89,7 @@ function FollowRow({follows, tracks, onChooseTrack}) {
     <View style={styles.row}>
       <Touchable
         testID="book.chooseTrack"
-        aria-label={getTranslation('book.follow.change', {description})}
+        aria-label={getTranslation('book.follow.change', {label, description})}
         onPress={onChooseTrack}
         style={styles.followTexts}>
         <BodyText weight="semiBold">{label}</BodyText>

@@ -59,8 +59,7 @@ export default function BranchActionsSheet({book, branch, content, onClose}) {
         content.todayUnits[0],
         content,
       ),
-    isRoot &&
-      createJumpAction('next', 'bookmark-outline', content.nextUnit, content),
+    isRoot && createJumpAction('next', 'target', content.nextUnit, content),
     !progress.isCompleted &&
       createAction('markAll', 'check-all', () =>
         completions.markBulk(unitKeys),

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import Chip from '../../components/buttons/Chip';
 import IconButton from '../../components/buttons/IconButton';
 import SectionTitle from '../../components/layout/SectionTitle';
 import {Caption} from '../../components/text/Text';
@@ -9,20 +10,35 @@ import {getTranslation} from '../../logic/localization/localization';
 import {formatFraction} from '../../logic/progressText';
 import {spacing} from '../../styles/tokens';
 
-export default function SectionRow({section, onShowActions}) {
+/** With `earlierLabel`, the row also has the control that shows omitted branches. */
+export default function SectionRow({
+  section,
+  earlierLabel,
+  onShowEarlier,
+  onShowActions,
+}) {
   const {order, path, parent} = section;
   const progress = useStore(selectProgressByBranchKey).get(parent?.key);
   const title = order
     ? getTranslation(`book.orders.${order}`)
     : path?.join(' · ');
 
-  if (!title) {
+  if (!title && !earlierLabel) {
     return <View />;
   }
   return (
     <View style={styles.row}>
       <SectionTitle style={styles.title}>{title}</SectionTitle>
-      {progress?.completedCount > 0 && (
+      {earlierLabel && (
+        <Chip
+          testID="book.earlier"
+          variant="text"
+          icon="unfold-more-horizontal"
+          label={earlierLabel}
+          onPress={onShowEarlier}
+        />
+      )}
+      {!earlierLabel && progress?.completedCount > 0 && (
         <Caption>
           {formatFraction(progress.completedCount, progress.unitCount)}
         </Caption>
@@ -46,8 +62,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: spacing.lg,
-    paddingEnd: spacing.lg,
+    paddingHorizontal: spacing.lg,
   },
   title: {flex: 1, marginTop: 0},
 });

@@ -1,7 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {StyleSheet} from 'react-native';
 
-import Chip from '../../components/buttons/Chip';
 import CardSegment from '../../components/layout/CardSegment';
 import {Caption} from '../../components/text/Text';
 import {hasTractates} from '../../logic/bookRows';
@@ -17,6 +16,11 @@ const NO_POSITION_ANCHOR = {disabled: true};
 
 export default function UnitList({content, header}) {
   const list = useUnitList(content);
+  const earlierLabel = getTranslation(
+    hasTractates(content.outline[0].key)
+      ? 'book.earlierTractates'
+      : 'book.earlierParts',
+  );
 
   function renderCardRow(row) {
     return row.type === 'branch' ? (
@@ -38,27 +42,15 @@ export default function UnitList({content, header}) {
     );
   }
 
-  function renderRow({item: row}) {
-    if (row.type === 'earlier') {
-      return (
-        <Chip
-          testID="book.earlier"
-          variant="text"
-          icon="unfold-more-horizontal"
-          label={getTranslation(
-            hasTractates(content.outline[0].key)
-              ? 'book.earlierTractates'
-              : 'book.earlierParts',
-          )}
-          onPress={list.showWholeBook}
-          style={styles.earlier}
-        />
-      );
-    }
+  function renderRow({item: row, index}) {
     if (row.type === 'section') {
       return (
         <SectionRow
           section={row.section}
+          earlierLabel={
+            index === 0 && list.hasEarlierBranches ? earlierLabel : null
+          }
+          onShowEarlier={list.showWholeBook}
           onShowActions={content.showBranchActions}
         />
       );
@@ -91,7 +83,6 @@ export default function UnitList({content, header}) {
 }
 
 const styles = StyleSheet.create({
-  earlier: {alignSelf: 'center'},
   hint: {
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.sm,

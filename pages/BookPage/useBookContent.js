@@ -72,7 +72,7 @@ export function useBookContent(bookKey, branchKey) {
     [tree, completionsByUnitKey],
   );
   const range = useRangeSelection(tree);
-  // `{type: 'branch', branch}`, `{type: 'unit' | 'markDate', unit}`, and so on; see BookSheets.
+  // Null, or `{type, branch?, unit?}` as BookSheets reads it.
   const [sheet, setSheet] = useState(null);
   const [anchor, setAnchor] = useState(() => {
     const branch = outline.find(({key}) => key === branchKey);

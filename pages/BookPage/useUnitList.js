@@ -71,20 +71,19 @@ export function useUnitList(content) {
   const columnCount = useColumnCount(outline, leavesByBranchKey);
   const [isWholeBookShown, setIsWholeBookShown] = useState(false);
 
-  const rows = useMemo(() => {
+  const {rows, hasEarlierBranches} = useMemo(() => {
     const sections = createBookSections(outline, leavesByBranchKey);
     const shownSections = isWholeBookShown
       ? sections
       : omitEarlierBranches(sections, anchorUnit?.branchKey);
-    const hasOmitted = shownSections[0] !== sections[0];
-    return [
-      ...(hasOmitted ? [{type: 'earlier', key: 'earlier'}] : []),
-      ...createBookRows(shownSections, {
+    return {
+      rows: createBookRows(shownSections, {
         leavesByBranchKey,
         expandedKeys,
         columnCount,
       }),
-    ];
+      hasEarlierBranches: shownSections[0] !== sections[0],
+    };
   }, [
     outline,
     leavesByBranchKey,
@@ -113,6 +112,7 @@ export function useUnitList(content) {
   return {
     listRef,
     rows,
+    hasEarlierBranches,
     columnCount,
     getLeafState: useLeafState(content),
     showWholeBook: () => setIsWholeBookShown(true),

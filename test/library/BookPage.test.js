@@ -143,7 +143,7 @@ test('the follow toggle offers the tracks when off', async () => {
 
   await press('book.follow');
 
-  expect(screen.getByText('לפי לוח קבוע')).toBeOnTheScreen();
+  expect(screen.getByTestId('follow.sheet')).toBeOnTheScreen();
 });
 
 test('the follow toggle removes the only track when on', async () => {

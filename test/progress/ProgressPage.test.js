@@ -101,9 +101,9 @@ test('achievements show what is earned and the progress toward the rest', async 
   await renderApp(core, 'Progress');
 
   expect(
-    screen.getByTestId('progress.achievement.streak_n_3'),
-  ).toHaveAccessibleName('הישג 3, הושג');
+    screen.getByTestId('progress.achievement.streak_3'),
+  ).toHaveAccessibleName('חזקה, הושג');
   expect(
-    screen.getByTestId('progress.achievement.streak_n_7'),
-  ).toHaveAccessibleName('הישג 7, טרם הושג, 3 מתוך 7');
+    screen.getByTestId('progress.achievement.streak_7'),
+  ).toHaveAccessibleName('שבוע ברצף, טרם הושג, 3 מתוך 7');
 });

@@ -72,7 +72,7 @@ test('a card that is earned in the background waits for the foreground, then clo
 test('a milestone is celebrated once, also across a restart', async () => {
   const firstCore = await createTestCore();
   const {undo} = firstCore.completions.mark(LAST_PAGE);
-  expect(await listMilestoneIds(firstCore)).toEqual(['achievement:total_n_1']);
+  expect(await listMilestoneIds(firstCore)).toEqual(['achievement:total_1']);
   undo();
   const core = await restartTestCore(firstCore);
 
@@ -97,7 +97,7 @@ test('a bulk mark of a book celebrates only its achievement', async () => {
     branches.flatMap((branch) => branch.leaves.map((leaf) => leaf.key)),
   );
 
-  expect(await listMilestoneIds(core)).toEqual(['achievement:book_done_1']);
+  expect(await listMilestoneIds(core)).toEqual(['achievement:book_1']);
 });
 
 test('synced completions are celebrated neither on arrival nor with the next mark', async () => {
