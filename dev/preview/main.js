@@ -1,6 +1,7 @@
 import './forceRightToLeft';
-import './inertHiddenScreens';
+import './phoneBehavior';
 import {createRoot} from 'react-dom/client';
+import {StyleSheet, View} from 'react-native';
 
 import App from '../../App';
 import {createCore} from '../../data/createCore';
@@ -14,6 +15,9 @@ const core = createCore(services);
 
 window.keviutPreview = {core, services};
 
+// react-native-web resolves start and end from the nearest view's `dir`.
 createRoot(document.getElementById('root')).render(
-  <App core={core} navigatorOptions={NAVIGATOR_OPTIONS} />,
+  <View dir="rtl" style={StyleSheet.absoluteFill}>
+    <App core={core} navigatorOptions={NAVIGATOR_OPTIONS} />
+  </View>,
 );

@@ -12,12 +12,32 @@ const COLOR_SCHEMES = ['light', 'dark'];
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 // The app's longest transition, with a margin.
 const TRANSITION_MS = 400;
+const LABEL_IN_NAME_RULE = 'label-content-name-mismatch';
 
-async function findAccessibilityViolations(page) {
+async function runAxe(page, options) {
   const {violations} = await new AxeBuilder({page})
-    .options({resultTypes: ['violations']})
+    .options({resultTypes: ['violations'], ...options})
     .setLegacyMode()
     .analyze();
+  return violations;
+}
+
+// This rule would count the glyphs of icons and book covers as a control's
+// text, so it runs while decoration is hidden.
+async function findLabelViolations(page) {
+  const style = await page.addStyleTag({
+    content: '[aria-hidden="true"] {visibility: hidden}',
+  });
+  const violations = await runAxe(page, {runOnly: [LABEL_IN_NAME_RULE]});
+  await style.evaluate((element) => element.remove());
+  return violations;
+}
+
+async function findAccessibilityViolations(page) {
+  const violations = [
+    ...(await runAxe(page, {rules: {[LABEL_IN_NAME_RULE]: {enabled: false}}})),
+    ...(await findLabelViolations(page)),
+  ];
   return violations
     .filter(({impact}) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({id, nodes}) =>
