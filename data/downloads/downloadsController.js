@@ -3,7 +3,6 @@ import {getTranslation} from '../../logic/localization/localization';
 import {isConnectionError} from '../api/ApiError';
 import {selectScheduleDate} from '../device/selectors';
 import {createSlice} from '../store/createSlice';
-import {selectActiveFollows} from '../tracks/selectors';
 import {loadBranchLessons} from './branchLessons';
 import {createItemStore} from './itemStore';
 import {createMediaFiles} from './mediaFiles';
@@ -28,9 +27,9 @@ const INITIAL_STATE = {
 };
 
 const PREFETCH_SELECTORS = [
-  selectActiveFollows,
   selectScheduleDate,
   selectPlayingLessonId,
+  (state) => state.records.follows,
   (state) => state.catalog.refreshCount,
   (state) => state.settings.autoDownload,
   (state) => state.settings.storageLimitBytes,

@@ -24,7 +24,9 @@ export function createMediaFiles({store, slice, services, api}) {
 
   async function refreshFreeBytes() {
     const freeBytes = await fileSystem.getFreeBytes();
-    slice.set({freeBytes});
+    if (freeBytes !== slice.get().freeBytes) {
+      slice.set({freeBytes});
+    }
     return freeBytes;
   }
 

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import Chip from '../../components/buttons/Chip';
 import IconButton from '../../components/buttons/IconButton';
@@ -30,7 +31,9 @@ export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
         key={item.id}
         overshootLeft={false}
         // Swipeable's sides are physical: left is the end of the row.
-        renderLeftActions={() => <SwipeAction onPress={row.removeItem} />}
+        renderLeftActions={(progress) => (
+          <SwipeAction progress={progress} onPress={row.removeItem} />
+        )}
         childrenContainerStyle={styles.row}>
         <Touchable
           aria-label={`${title}, ${subtitle}`}
@@ -84,21 +87,27 @@ function StatusIndicator({row: {title, status, retryItem}}) {
 }
 
 // Screen readers and keyboards use the row's own action or the edit mode instead.
-function SwipeAction({onPress}) {
+function SwipeAction({progress, onPress}) {
   const styles = useThemedStyles(createStyles);
+  // A closed row's rounded corner would otherwise show an edge of the action.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: progress.value > 0 ? 1 : 0,
+  }));
 
   return (
-    <Touchable
-      testID="downloads.swipeDelete"
-      aria-hidden
-      tabIndex={-1}
-      onPress={onPress}
-      style={styles.swipeAction}>
-      <Icon name="trash-can-outline" color="onError" />
-      <Caption weight="bold" color="onError">
-        {getTranslation('common.delete')}
-      </Caption>
-    </Touchable>
+    <Animated.View style={visibilityStyle}>
+      <Touchable
+        testID="downloads.swipeDelete"
+        aria-hidden
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.swipeAction}>
+        <Icon name="trash-can-outline" color="onError" />
+        <Caption weight="bold" color="onError">
+          {getTranslation('common.delete')}
+        </Caption>
+      </Touchable>
+    </Animated.View>
   );
 }
 
@@ -121,6 +130,7 @@ const createStyles = (colors) =>
     // As tall as the caption that it replaces.
     bar: {marginVertical: 7},
     swipeAction: {
+      flex: 1,
       minWidth: 88,
       alignItems: 'center',
       justifyContent: 'center',
