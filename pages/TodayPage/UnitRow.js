@@ -45,11 +45,10 @@ export default function UnitRow({
     formatLessonLength(unit, unitLesson.lesson),
     getStateText(unitLesson, isCompleted),
   ]);
-  const uncheckedIcon = isProminent ? 'check' : 'circle-outline';
   const markButton = (
     <IconButton
       testID={`${testID}.mark`}
-      icon={isCompleted ? 'check-circle' : uncheckedIcon}
+      icon={isCompleted ? 'check-circle' : 'circle-outline'}
       iconSize={26}
       color={isCompleted ? colors.icon : colors.secondary}
       {...markProps}
