@@ -18,12 +18,12 @@ const SECOND_FESTIVAL_DAY_OFFSETS = [1, 7, 51, 178, 185];
 const pesachDayNumberByYear = new Map();
 
 /** Returns the number of days from 1970-01-01 to `date`. */
-export function toDayNumber(date) {
+function toDayNumber(date) {
   return Date.parse(date) / MS_PER_DAY;
 }
 
 /** The inverse of `toDayNumber`. */
-export function fromDayNumber(dayNumber) {
+function fromDayNumber(dayNumber) {
   return getDateAtOffset(dayNumber * MS_PER_DAY, 0);
 }
 

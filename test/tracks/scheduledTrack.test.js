@@ -1,15 +1,12 @@
 import fc from 'fast-check';
 
-import {selectActiveFollows} from '../../data/tracks/selectors';
 import {addDays} from '../../logic/calendar';
 import {getScheduledSeqs} from '../../logic/schedule';
 import {getEarliestStudyDate} from '../../logic/scheduledTrack';
+import {createTestCore, restartTestCore} from '../support/createTestCore';
 import {
-  createTestCore,
-  flushAsyncWork,
-  restartTestCore,
-} from '../support/createTestCore';
-import {
+  createCoreThreeDaysBehind,
+  createScheduledCore,
   getBacklogKeys,
   getToday,
   getTodayKeys,
@@ -20,26 +17,6 @@ import {
 const FOLLOW_ID = 'schedule:daf_yomi';
 const getTemurahKeys = (...pages) =>
   pages.map((page) => `bavli/temurah/${page}`);
-
-async function createFollowingCore(
-  date = '2027-01-10',
-  scheduleKey = 'daf_yomi',
-) {
-  const core = await createTestCore({now: `${date}T07:00:00Z`});
-  core.tracks.followSchedule(scheduleKey);
-  await flushAsyncWork();
-  return core;
-}
-
-async function createCoreThreeDaysBehind() {
-  const core = await createFollowingCore('2027-01-07');
-  await setDate(core, '2027-01-10');
-  return core;
-}
-
-function getFirstFollow(core) {
-  return selectActiveFollows(core.store.getState())[0];
-}
 
 describe('the date', () => {
   test('the unit changes at midnight while the app is open', async () => {
@@ -53,7 +30,7 @@ describe('the date', () => {
   });
 
   test('after any travel, the region Israel follows the date in Israel and the diaspora follows the device', async () => {
-    const core = await createFollowingCore();
+    const core = await createScheduledCore();
     const schedule = core.store
       .getState()
       .catalog.schedules.find(({key}) => key === 'daf_yomi');
@@ -92,7 +69,7 @@ describe('the date', () => {
   });
 
   test('a skipped day has no unit, and names the next one', async () => {
-    const core = await createFollowingCore('2027-10-11', 'yerushalmi_yomi');
+    const core = await createScheduledCore('2027-10-11', 'yerushalmi_yomi');
 
     expect(getToday(core)).toMatchObject({
       status: 'skipped',
@@ -110,7 +87,7 @@ describe('completion', () => {
   ])(
     'study on %s completes the unit of 2027-01-10: %s',
     async (studyDate, expected) => {
-      const core = await createFollowingCore(studyDate);
+      const core = await createScheduledCore(studyDate);
       core.completions.mark('bavli/temurah/21');
 
       await setDate(core, '2027-01-10');
@@ -155,7 +132,7 @@ describe('completion', () => {
   });
 
   test('a bulk mark does not complete the unit', async () => {
-    const core = await createFollowingCore();
+    const core = await createScheduledCore();
 
     core.completions.markBulk(getTemurahKeys(21));
 
@@ -173,7 +150,7 @@ describe('backlog', () => {
   });
 
   test('spans branches after a restart offline', async () => {
-    const firstCore = await createFollowingCore('2026-12-20');
+    const firstCore = await createScheduledCore('2026-12-20');
     firstCore.services.network.setState({isOnline: false});
     jest.setSystemTime(new Date('2026-12-24T07:00:00Z'));
 
@@ -187,7 +164,7 @@ describe('backlog', () => {
   });
 
   test('leaves out unlisted units, which Today still names', async () => {
-    const core = await createFollowingCore('2027-01-07', 'yerushalmi_yomi');
+    const core = await createScheduledCore('2027-01-07', 'yerushalmi_yomi');
 
     await setDate(core, '2027-01-10');
 
@@ -230,83 +207,5 @@ describe('backlog', () => {
     core.tracks.followSchedule('daf_yomi');
 
     expect(getBacklogKeys(core)).toEqual([]);
-  });
-});
-
-describe('controller', () => {
-  test('getUnitsForDate names the track and all units of the date', async () => {
-    const core = await createFollowingCore(
-      '2027-01-10',
-      'rambam_three_chapters',
-    );
-
-    const [{trackName, units}] =
-      await core.tracks.getUnitsForDate('2027-03-04');
-
-    expect(trackName).toBe('רמב״ם יומי – שלושה פרקים');
-    expect(units.map((unit) => unit.seq)).toEqual([164, 165, 166, 167]);
-  });
-
-  test.each([
-    [18, 19],
-    [21, 18],
-  ])(
-    'after Temurah %i, the next unit to play is the oldest due one, %i',
-    async (page, expectedPage) => {
-      const core = await createCoreThreeDaysBehind();
-
-      expect(
-        (await core.tracks.getNextUnitToPlay(`bavli/temurah/${page}`)).key,
-      ).toBe(`bavli/temurah/${expectedPage}`);
-    },
-  );
-
-  test('outside the due units, the next unit to play is the next in the book', async () => {
-    const core = await createCoreThreeDaysBehind();
-
-    expect((await core.tracks.getNextUnitToPlay('bavli/berakhot/2')).key).toBe(
-      'bavli/berakhot/3',
-    );
-  });
-
-  test('the next siyum is the date of the last page of the tractate', async () => {
-    const core = await createFollowingCore();
-
-    expect(await core.tracks.getNextSiyum(getFirstFollow(core))).toEqual({
-      branchLabel: 'תמורה',
-      date: '2027-01-23',
-    });
-  });
-
-  test('an edition is stored in the follow and survives a restart', async () => {
-    const firstCore = await createFollowingCore();
-    firstCore.tracks.setEdition('bavli', 'chavruta');
-
-    const core = await restartTestCore(firstCore);
-
-    expect([
-      core.tracks.getEdition('bavli'),
-      getFirstFollow(core).edition,
-    ]).toEqual(['chavruta', 'chavruta']);
-  });
-
-  test('an edition that arrives in a follow record is adopted', async () => {
-    const core = await createFollowingCore();
-
-    core.records.save('follows', {
-      ...getFirstFollow(core),
-      edition: 'chavruta',
-    });
-
-    expect(core.tracks.getEdition('bavli')).toBe('chavruta');
-  });
-
-  test('a follow whose schedule was deleted is not shown', async () => {
-    const core = await createFollowingCore();
-    core.services.server.catalog.schedules = [];
-
-    await core.catalog.refresh();
-
-    expect(selectActiveFollows(core.store.getState())).toEqual([]);
   });
 });

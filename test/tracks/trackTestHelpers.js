@@ -1,5 +1,5 @@
 import {selectBacklog, selectTodayTrackDays} from '../../data/tracks/selectors';
-import {flushAsyncWork} from '../support/createTestCore';
+import {createTestCore, flushAsyncWork} from '../support/createTestCore';
 
 /** Moves the clock to `time`, as when the learner returns to the app later. */
 export async function setTime(core, time) {
@@ -40,4 +40,20 @@ export function createSchedule(fields) {
     seq_overrides: {},
     ...fields,
   };
+}
+
+export async function createScheduledCore(
+  date = '2027-01-10',
+  scheduleKey = 'daf_yomi',
+) {
+  const core = await createTestCore({now: `${date}T07:00:00Z`});
+  core.tracks.followSchedule(scheduleKey);
+  await flushAsyncWork();
+  return core;
+}
+
+export async function createCoreThreeDaysBehind() {
+  const core = await createScheduledCore('2027-01-07');
+  await setDate(core, '2027-01-10');
+  return core;
 }
