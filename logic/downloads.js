@@ -155,16 +155,22 @@ export function planEviction(
       (a, b) =>
         isCompleted(b) - isCompleted(a) || getLastUsedMs(a) - getLastUsedMs(b),
     );
-  const remainingItems = new Set(items);
-  const isWithinLimit = () =>
-    sumFileBytes([...remainingItems].flatMap(({files}) => files)) <= limitBytes;
+  const allFiles = items.flatMap(({files}) => files);
+  const referenceCounts = new Map();
+  for (const {path} of allFiles) {
+    referenceCounts.set(path, (referenceCounts.get(path) ?? 0) + 1);
+  }
+  let usedBytes = sumFileBytes(allFiles);
   const evictedIds = [];
   for (const item of candidates) {
-    if (isWithinLimit()) {
+    if (usedBytes <= limitBytes) {
       break;
     }
-    remainingItems.delete(item);
     evictedIds.push(item.id);
+    for (const {path, byteCount} of item.files) {
+      referenceCounts.set(path, referenceCounts.get(path) - 1);
+      usedBytes -= referenceCounts.get(path) === 0 ? byteCount : 0;
+    }
   }
-  return {evictedIds, isWithinLimit: isWithinLimit()};
+  return {evictedIds, isWithinLimit: usedBytes <= limitBytes};
 }

@@ -121,6 +121,20 @@ describe('eviction', () => {
     ]);
   });
 
+  test('a shared file counts until its last lesson is evicted', async () => {
+    const {audio_path} = createLesson('bavli/berakhot/2');
+    await downloadBerakhot([2]);
+    await downloadLesson(
+      core,
+      {...createLesson('bavli/berakhot/3'), audio_path},
+      false,
+    );
+    await advanceTime(1000);
+    await downloadBerakhot([4]);
+    await limitLessonCount(1.5);
+    expect(getUnitKeys(core)).toEqual(getBerakhotKeys(4));
+  });
+
   test('prefetch evicts older lessons to make room', async () => {
     await downloadBerakhot([2, 3]);
     await limitLessonCount(4);
