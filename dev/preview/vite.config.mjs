@@ -42,6 +42,24 @@ const reactNativeSyntaxPlugin = {
   },
 };
 
+/** react-native-web ignores `accessibilityState`, which the radio buttons set. */
+const checkedStatePlugin = {
+  name: 'checked-state',
+  enforce: 'pre',
+  transform: {
+    filter: {id: /react-native-radio-buttons-group/},
+    handler: (source) => ({
+      code: source.replace(
+        /accessibilityState=\{\{ checked: (\w+)/,
+        'aria-checked={$1} $&',
+      ),
+      map: null,
+    }),
+  },
+};
+
+const PLUGINS = [reactNativeSyntaxPlugin, checkedStatePlugin];
+
 export default defineConfig(({mode}) => {
   const define = {
     global: 'globalThis',
@@ -50,7 +68,7 @@ export default defineConfig(({mode}) => {
   return {
     root: fileURLToPath(new URL('.', import.meta.url)),
     cacheDir: '../../node_modules/.cache/vite',
-    plugins: [reactNativeSyntaxPlugin],
+    plugins: PLUGINS,
     define,
     resolve: {
       alias: {'react-native': 'react-native-web'},
@@ -60,7 +78,7 @@ export default defineConfig(({mode}) => {
       include: ['pdfjs-dist'],
       rolldownOptions: {
         moduleTypes: {'.js': 'jsx'},
-        plugins: [reactNativeSyntaxPlugin],
+        plugins: PLUGINS,
         resolve: {extensions: EXTENSIONS},
         transform: {define},
       },

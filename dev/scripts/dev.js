@@ -1,4 +1,5 @@
 // Prepares the development database, then runs every development process.
+const fs = require('node:fs');
 const path = require('node:path');
 const concurrently = require('concurrently');
 const {
@@ -73,6 +74,7 @@ async function main() {
   const environment = readDevelopmentEnvironment();
   const ports = getPorts(environment);
   await assertPortsAreFree(ports);
+  fs.mkdirSync(STATE_DIRECTORY, {recursive: true});
   console.log('Preparing the development database…');
   runCommand(createPythonCommand(['dev.backend.seed']), {
     stdio: ['ignore', 'inherit', 'pipe'],
