@@ -23,6 +23,7 @@ async function playLesson(app) {
       positionSeconds: lesson.audio_seconds / 5,
     });
   }, UNIT_KEY);
+  await expect(app.page.getByTestId('miniPlayer')).toContainText('נותרו');
 }
 
 async function captureSheet(page, buttonTestId, name) {
