@@ -14,10 +14,14 @@ const MAX_HEIGHT_RATIO = 0.72;
 /**
  * A bottom sheet whose children are mounted only while `isVisible`. They scroll
  * and are padded; `isList` removes the side padding and gaps, for ListRow children.
- * `header` and `footer` stay fixed above and below them.
+ * `header` and `footer` stay fixed above and below them. Keep typed text in the
+ * component that renders the sheet: a rotation remounts the children.
  */
 export default function Sheet({isVisible, ...sheetProps}) {
-  return isVisible ? <OpenSheet {...sheetProps} /> : null;
+  const {width} = useWindowDimensions();
+
+  // The library keeps its offset after a rotation, so a new width mounts it again.
+  return isVisible ? <OpenSheet key={width} {...sheetProps} /> : null;
 }
 
 function OpenSheet({
