@@ -31,7 +31,7 @@ export default function ReceiptFields({control, setFocus}) {
       />
       <FormTextField
         {...getFieldProps('idNumber', getIdNumberError)}
-        hint={getTranslation('donate.idNumberHint')}
+        placeholder={getTranslation('donate.idNumberHint')}
         autoComplete="off"
         inputMode="numeric"
         isLeftToRight
