@@ -1,6 +1,7 @@
 /** Drives the preview in `page` as one phone with its own storage. */
 function createDevice(page, previewUrl) {
   const context = page.context();
+  let assetRoute = null;
   const isPreviewAsset = (url) =>
     url.origin === previewUrl && !url.pathname.startsWith('/api/');
 
@@ -65,11 +66,9 @@ function createDevice(page, previewUrl) {
 
     /** Turns airplane mode on or off. */
     async setOffline(isOffline) {
-      if (isOffline) {
-        await context.route(isPreviewAsset, serveAsset);
-      } else {
-        await context.unroute(isPreviewAsset, serveAsset);
-      }
+      // The route stays, since removing it would fail a request in flight.
+      assetRoute ??= context.route(isPreviewAsset, serveAsset);
+      await assetRoute;
       await context.setOffline(isOffline);
     },
   };
