@@ -74,9 +74,16 @@ def normalize_header(header: str) -> str:
     return regex.sub(r"[\W_]", "", header.casefold())
 
 
-def iterate_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def iterate_records(
+    text: str, delimiter: str, *, is_strict: bool = False
+) -> Iterator[tuple[int, list[str]]]:
     """Yield the row number and cells of each record that has a value."""
-    reader = csv.reader(io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    reader = csv.reader(
+        io.StringIO(text, newline=None),
+        delimiter=delimiter,
+        skipinitialspace=True,
+        strict=is_strict,
+    )
     row_number = 0
     try:
         for row_number, record in enumerate(reader, start=1):
@@ -146,9 +153,10 @@ def read_csv(
 
     rows: list[tuple[int, Row]] = []
     problems: list[CsvProblem] = []
+    # Unless parsing is strict, an unclosed quote silently absorbs the rows after it.
     records = (
         record
-        for record in iterate_records(text, header.delimiter)
+        for record in iterate_records(text, header.delimiter, is_strict=True)
         if record[0] > header.row_number
     )
     for index, (row_number, cells) in enumerate(records):

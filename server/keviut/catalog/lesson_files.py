@@ -105,7 +105,8 @@ async def attach_files(
             lesson.updated_at = now
             session.add(lesson)
             replaced_paths_by_unit_key[unit_key] = [path for path in previous_paths - paths if path]
-            has_public_change |= lesson.is_published(now)
+            # A scheduled lesson counts too: it may become public before this commits.
+            has_public_change |= lesson.published_at is not None
 
     await session.flush()
     if has_public_change:

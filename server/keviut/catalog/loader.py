@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.catalog.changes import lock_catalog, record_public_change
 from keviut.catalog.models import Achievement, Book, BookEdition, Collection, Schedule
-from keviut.catalog.tree import Node, create_named_node, create_numbered_leaf, save_tree
+from keviut.catalog.tree import Node, create_numbered_leaf, create_slug, save_tree
 from keviut.database import Base
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -59,9 +59,8 @@ def add_descendants(parent: Node, definition: JsonObject) -> None:
         if child["title_he"] is None:
             add_descendants(parent, child)
             continue
-        node = create_named_node(
-            parent, child["title_he"], child["title_en"], is_leaf=child.get("is_leaf", False)
-        )
+        key = f"{parent.key}/{create_slug(child['title_en'])}"
+        node = Node(key, child["title_he"], is_leaf=child.get("is_leaf", False))
         add_descendants(parent.add_child(node), child)
 
 

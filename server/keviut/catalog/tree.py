@@ -1,7 +1,7 @@
 """A book's units as an in-memory tree. Every change to units is load, modify, save."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Container, Iterator
 from dataclasses import dataclass, field
 from itertools import count
 from typing import Any, Self
@@ -67,14 +67,12 @@ def create_slug(title_en: str) -> str:
     return "-".join(words)[:MAX_SLUG_LENGTH]
 
 
-def create_named_node(parent: Node, label_he: str, title_en: str, *, is_leaf: bool) -> Node:
-    """A unit without an English title gets the first unused slug of the form `section-N`."""
-    slug = create_slug(title_en)
-    if not slug:
-        used_slugs = {child.slug for child in parent.children}
-        candidates = (f"section-{number}" for number in count(len(used_slugs) + 1))
-        slug = next(candidate for candidate in candidates if candidate not in used_slugs)
-    return Node(f"{parent.key}/{slug}", label_he, is_leaf)
+def create_named_key(parent: Node, title_en: str, used_keys: Container[str]) -> str:
+    """A unit without an English title gets an unused slug of the form `section-N`."""
+    if slug := create_slug(title_en):
+        return f"{parent.key}/{slug}"
+    keys = (f"{parent.key}/section-{number}" for number in count(len(parent.children) + 1))
+    return next(key for key in keys if key not in used_keys)
 
 
 def create_numbered_leaf(parent: Node, leaf_word: str, number: int, last_number: int) -> Node:
@@ -90,10 +88,13 @@ def create_numbered_leaf(parent: Node, leaf_word: str, number: int, last_number:
 
 def find_number_index(parent: Node, number: int) -> int | None:
     """Return the index that keeps the numbered leaves of `parent` in order; None means the end."""
-    numbered = [(index, node.number) for index, node in enumerate(parent.children) if node.number]
-    if not numbered:
-        return None
-    return next((index for index, other in numbered if other > number), numbered[-1][0] + 1)
+    result = None
+    for index in reversed(range(len(parent.children))):
+        if sibling_number := parent.children[index].number:
+            if sibling_number < number:
+                return index + 1
+            result = index
+    return result
 
 
 def list_covered_numbers(parent: Node) -> set[int]:

@@ -18,6 +18,7 @@ RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"description": "The file", "content": FILE_CONTENT},
     206: {"description": "The requested range", "content": FILE_CONTENT},
     304: {"description": "The ETag in If-None-Match is current"},
+    400: {"description": "The Range header is malformed", "content": {"text/plain": {}}},
     416: {"description": "The range is outside the file"},
 }
 

@@ -41,6 +41,7 @@ def test_spreadsheet_variants_give_the_same_rows(content):
         ("name\nx", (1, "title", "missing_column", None)),
         ("title,שם\nx,y", (1, "title", "duplicate_column", None)),
         ("title\nx\n\nx,y", (4, None, "extra_cells", "y")),
+        ('title,notes\nx,"unclosed\ny,z', (2, None, "malformed", None)),
         ("title,page_count\n,2", (2, "title", "missing_value", None)),
         ("title,page_count\nx,0", (2, "page_count", "out_of_range", "0")),
         ("title,page_count\nx,many", (2, "page_count", "invalid_value", "many")),

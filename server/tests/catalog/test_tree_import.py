@@ -44,6 +44,8 @@ def test_existing_branch_is_extended_and_a_new_one_follows_it():
         ("א,,5", (2, "last_number", "missing_value")),
         ("א,,1,2000", (2, "last_number", "out_of_range")),
         ("א,,1,הרבה", (2, "last_number", "invalid_value")),
+        ("---", (2, "label_he", "invalid_value")),
+        ('סה"כ,,5,40', (2, "label_he", "invalid_value")),
         ("א\nא׳", (3, "label_he", "duplicate_row")),
         ("א,,,,,Shabbat", (2, "title_en", "duplicate_row")),
         ("1\n2,1\n3,2\n4,3\n5,4\n6,5\n7,6", (8, "parent", "too_deep")),

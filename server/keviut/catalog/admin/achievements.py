@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import uuid4
 
 from fastapi import APIRouter, Path, Query
-from pydantic import BaseModel, Field
+from pydantic import AliasPath, BaseModel, Field
 from sqlalchemy import select, tuple_
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -32,7 +32,7 @@ Threshold = Annotated[int, Field(ge=1, le=100_000)]
 
 
 class AchievementItem(PublicAchievement):
-    id: str = Field(validation_alias="code")
+    id: str = Field(validation_alias=AliasPath("code"))
 
 
 class AchievementCreate(BaseModel):

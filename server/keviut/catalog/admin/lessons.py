@@ -19,7 +19,7 @@ from keviut.admin.audit import Audit
 from keviut.admin.listing import ListQuery, Page, build_search_condition, fetch_page
 from keviut.catalog import publishing
 from keviut.catalog.admin.units import UNIT_SEARCH_COLUMNS
-from keviut.catalog.changes import lock_catalog
+from keviut.catalog.changes import lock_catalog, record_lesson_change
 from keviut.catalog.models import Book, Edition, Lesson, LessonStatus, Unit
 from keviut.catalog.publishing import PublicationResult, build_status_expression
 from keviut.catalog.schemas import RowModel
@@ -156,6 +156,8 @@ async def delete_lesson(lesson_id: UUID, session: DatabaseSession, audit: Audit)
             409, "lesson_is_published", f"Unpublish lesson {lesson_id} before deleting it"
         )
     await session.delete(lesson)
+    if lesson.published_at:
+        await record_lesson_change(session, [lesson.unit.book_id])
     details = {"audio_path": lesson.audio_path, "pdf_path": lesson.pdf_path}
     audit.record("delete", "lessons", lesson_id, label=lesson.unit.path_he, details=details)
 

@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator
+from pydantic import AfterValidator, BaseModel, BeforeValidator
 
 from keviut.admin.csv_import import CsvProblem, InvalidCsvError, read_csv
 from keviut.catalog.admin.fields import EnglishTitle, LeafNumber, LeafWord, Title
@@ -13,7 +13,7 @@ from keviut.catalog.admin.tree_edit import MAX_UNIT_COUNT, is_too_deep
 from keviut.catalog.hebrew import parse_number, split_words
 from keviut.catalog.tree import (
     Node,
-    create_named_node,
+    create_named_key,
     create_numbered_leaf,
     find_number_index,
     list_covered_numbers,
@@ -31,17 +31,30 @@ HEADERS_BY_FIELD = {
 Words = tuple[str, ...]
 
 
+def normalize_label(label: str) -> Words:
+    return tuple(split_words(label))
+
+
+NON_UNIT_LABELS = {normalize_label(label) for label in ("", "סה״כ", "סך הכול", "סך הכל", "total")}
+
+
 def convert_hebrew_numeral(cell: str) -> str | int:
     words = split_words(cell)
     is_hebrew_word = len(words) == 1 and not words[0].isascii()
     return (parse_number(words[0]) or cell) if is_hebrew_word else cell
 
 
+def check_unit_label(label: str) -> str:
+    if normalize_label(label) in NON_UNIT_LABELS:
+        raise ValueError("the row is a separator or a total, not a unit")
+    return label
+
+
 NumberCell = Annotated[LeafNumber, BeforeValidator(convert_hebrew_numeral)]
 
 
 class UnitRow(BaseModel):
-    label_he: Title
+    label_he: Annotated[Title, AfterValidator(check_unit_label)]
     parent: str = ""
     first_number: NumberCell | None = None
     last_number: NumberCell | None = None
@@ -53,10 +66,6 @@ class RowError(Exception):
     def __init__(self, column: str, cause: str) -> None:
         self.column = column
         self.cause = cause
-
-
-def normalize_label(label: str) -> Words:
-    return tuple(split_words(label)) or (label,)
 
 
 def has_path(node: Node | None, path: Sequence[Words]) -> bool:
@@ -134,7 +143,8 @@ class TreeImporter:
         if node in self._row_nodes:
             raise RowError("label_he", "duplicate_row")
         if node is None:
-            node = create_named_node(parent, row.label_he, row.title_en, is_leaf=True)
+            key = create_named_key(parent, row.title_en, self._nodes_by_key)
+            node = Node(key, row.label_he, is_leaf=True)
             previous = self._last_rows_by_parent.get(parent)
             is_at_end = previous is None or previous is parent.children[-1]
             index = None if previous is None or is_at_end else parent.children.index(previous) + 1

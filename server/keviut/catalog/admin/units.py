@@ -23,7 +23,7 @@ from keviut.catalog.admin.tree_edit import TreeChange, TreeEdit, is_too_deep
 from keviut.catalog.admin.tree_import import import_units
 from keviut.catalog.models import Book, Lesson, Unit
 from keviut.catalog.schemas import RowModel
-from keviut.catalog.tree import Node, create_named_node, find_number_index, list_covered_numbers
+from keviut.catalog.tree import Node, create_named_key, find_number_index, list_covered_numbers
 from keviut.database import DatabaseSession
 from keviut.errors import ApiError
 
@@ -101,7 +101,10 @@ def add_unit(edit: TreeEdit, body: UnitCreate) -> Node:
         )
         index = find_number_index(parent, body.number)
     else:
-        node = create_named_node(parent, body.label_he, body.title_en or "", is_leaf=body.is_leaf)
+        key = create_named_key(
+            parent, body.title_en or "", {child.key for child in parent.children}
+        )
+        node = Node(key, body.label_he, body.is_leaf)
         index = None
 
     if is_too_deep(node):
