@@ -10,8 +10,6 @@ import {formatAddress, formatDistance} from './classText';
 
 export default function ClassCard({item, onPress}) {
   const styles = useThemedStyles(createStyles);
-  const weekday = getShortWeekdayName(item.weekday);
-  const address = formatAddress(item);
   const distance =
     item.distanceMeters === undefined
       ? null
@@ -23,14 +21,13 @@ export default function ClassCard({item, onPress}) {
         testID="community.class"
         isName
         title={item.title_he}
-        subtitle={address}
-        aria-label={[weekday, item.time, item.title_he, address, distance]
-          .filter(Boolean)
-          .join(', ')}
+        subtitle={formatAddress(item)}
+        // Without the row's default label, a screen reader reads all of its text.
+        aria-label={undefined}
         startElement={
           <View style={styles.schedule}>
             <Caption color="primary" weight="semiBold">
-              {weekday}
+              {getShortWeekdayName(item.weekday)}
             </Caption>
             <BodyText color="primary" weight="bold" isLeftToRight>
               {item.time}

@@ -29,10 +29,13 @@ const getCitySheet = () => within(screen.getByTestId('community.citySheet'));
 const getJoinRequests = () =>
   core.services.server.requests.filter(({route}) => route === JOIN_ROUTE);
 
-function listClassLabels() {
-  return screen
-    .getAllByTestId('community.class')
-    .map(({props}) => props.accessibilityLabel);
+function listClassTexts() {
+  return screen.getAllByTestId('community.class').map((card) =>
+    within(card)
+      .getAllByText(/[\dא-ת]/)
+      .map(({props}) => props.children)
+      .join(', '),
+  );
 }
 
 async function relaunchAt(tabName) {
@@ -54,7 +57,7 @@ beforeEach(async () => {
 describe('classes', () => {
   test('are sorted by distance', async () => {
     await renderApp(core, 'Community');
-    expect(listClassLabels()).toEqual([
+    expect(listClassTexts()).toEqual([
       'יום א׳, 20:30, הדף היומי, ירושלים, 400 מ׳',
       'יום א׳, 20:30, פרקי אבות, חיפה, 116 ק״מ',
     ]);
@@ -78,7 +81,7 @@ describe('classes', () => {
     core.services.location.isPermissionGranted = false;
     await renderApp(core, 'Community');
     await press(getCitySheet().getByText('חיפה'));
-    expect(listClassLabels()).toEqual([expect.stringContaining('פרקי אבות')]);
+    expect(listClassTexts()).toEqual([expect.stringContaining('פרקי אבות')]);
   });
 
   test('a location timeout opens the city picker', async () => {
@@ -100,7 +103,7 @@ describe('classes', () => {
     await renderApp(core, 'Community');
     await press(getCitySheet().getByText('חיפה'));
     await relaunchAt('classes');
-    expect(listClassLabels()).toHaveLength(1);
+    expect(listClassTexts()).toHaveLength(1);
     expect(core.services.location.permissionRequestCount).toBe(1);
   });
 
@@ -114,7 +117,7 @@ describe('classes', () => {
     await pressTestId('community.area');
     await press(getCitySheet().getByText('חיפה'));
     await runAndFlush(() => resolvePosition({lat: 31.7, lng: 35.2}));
-    expect(listClassLabels()).toHaveLength(1);
+    expect(listClassTexts()).toHaveLength(1);
   });
 
   test('the details show the contact note and dial its number', async () => {
@@ -139,7 +142,7 @@ describe('classes', () => {
     await renderApp(core, 'Community');
     core.services.server.on('GET /classes', () => CLASSES);
     await press(screen.getByText('ניסיון נוסף'));
-    expect(listClassLabels()).toHaveLength(2);
+    expect(listClassTexts()).toHaveLength(2);
   });
 });
 
