@@ -72,6 +72,7 @@ test('an offline mark reaches an open second device after a restart', async ({
   await markUnit(app);
   await app.run(({core}) => core.records.flush());
   await app.restart();
+  await app.page.waitForLoadState('networkidle');
 
   await app.setOffline(false);
 

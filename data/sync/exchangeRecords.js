@@ -45,25 +45,26 @@ export async function exchangeRecords({api, records, clock, invalidRecords}) {
     }
   }
 
-  async function sendRequest(method, options) {
+  /** Sends the cursor, and stores the next one once `applyResponse` has run. */
+  async function sendRequest(method, body, applyResponse) {
     assertSameOwner();
-    const response = await api[method]('/progress', options);
+    const {cursor} = recordSet.getCheckpoint();
+    const params = {query: {cursor}};
+    const response = await api[method]('/progress', {params, body});
     assertSameOwner();
     records.setServerTime(response.server_time);
-    return response;
+    const result = applyResponse(response);
+    if (response.cursor !== cursor) {
+      recordSet.updateCheckpoint({cursor: response.cursor});
+    }
+    return result;
   }
 
-  /** @returns {Promise<number>} The number of records that were restamped. */
-  async function pushBatch(batch) {
-    /** @type {import('../api/schema').components['schemas']['PushResult']} */
-    const {rejections} = await sendRequest('PUT', {
-      body: Object.fromEntries(
-        RECORD_TYPE_NAMES.map((type) => [
-          RECORD_TYPES[type].apiName,
-          batch[type],
-        ]),
-      ),
-    });
+  /**
+   * @param {import('../api/schema').components['schemas']['PushResult']} result
+   * @returns {number} The number of records that were restamped.
+   */
+  function applyPushResult(batch, {rejections}) {
     let restampedCount = 0;
     for (const type of RECORD_TYPE_NAMES) {
       const codesByIndex = new Map(
@@ -92,24 +93,35 @@ export async function exchangeRecords({api, records, clock, invalidRecords}) {
     );
     let restampedCount = 0;
     for (const batch of splitIntoBatches(unsentRecords)) {
-      restampedCount += await pushBatch(batch);
+      const body = Object.fromEntries(
+        RECORD_TYPE_NAMES.map((type) => [
+          RECORD_TYPES[type].apiName,
+          batch[type],
+        ]),
+      );
+      restampedCount += await sendRequest('PUT', body, (result) =>
+        applyPushResult(batch, result),
+      );
     }
     return restampedCount;
   }
 
+  /**
+   * @param {import('../api/schema').components['schemas']['ChangePage']} page
+   * @returns {boolean} Whether there is another page.
+   */
+  function applyPage(page) {
+    for (const type of RECORD_TYPE_NAMES) {
+      recordSet.applyPulled(type, page[RECORD_TYPES[type].apiName]);
+    }
+    return page.has_more;
+  }
+
   async function pullChanges() {
-    /** @type {import('../api/schema').components['schemas']['ChangePage']} */
-    let page;
-    do {
-      const {cursor} = recordSet.getCheckpoint();
-      page = await sendRequest('GET', {params: {query: {cursor}}});
-      for (const type of RECORD_TYPE_NAMES) {
-        recordSet.applyPulled(type, page[RECORD_TYPES[type].apiName]);
-      }
-      if (page.cursor !== cursor) {
-        recordSet.updateCheckpoint({cursor: page.cursor});
-      }
-    } while (page.has_more);
+    let hasMore = true;
+    while (hasMore) {
+      hasMore = await sendRequest('GET', undefined, applyPage);
+    }
   }
 
   // The account's follows replace adopted ones, so they must arrive first.

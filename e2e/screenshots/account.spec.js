@@ -96,7 +96,7 @@ test('account section', async ({app, page, stack}) => {
 
 test('account dialogs', async ({app, page, stack}) => {
   await signIn(app, stack, createEmail());
-  await app.setOffline(true);
+  await failRequests(page, '/progress*', 503, 'service_unavailable');
   await app.run(({core}) => core.tracks.followSchedule('daf_yomi'));
   await app.openPage('Settings');
 
@@ -107,6 +107,7 @@ test('account dialogs', async ({app, page, stack}) => {
   await captureAfterText(page, 'יש התקדמות שלא גובתה', 'sign-out-unsent');
 
   await page.getByTestId('settings.account.dialog.cancel').click();
+  await app.setOffline(true);
   await page.getByTestId('settings.account.delete').click();
   await page.getByTestId('settings.account.dialog.confirm').click();
   await captureAfterText(page, 'בדקו את החיבור', 'delete-offline');

@@ -28,7 +28,7 @@ export default function AccountSection() {
           <ActionRow
             name="signOut"
             icon="account-off-outline"
-            onPress={() => section.openDialog('signOut')}
+            onPress={section.requestSignOut}
           />
         )}
         {status === 'signedIn' && (
@@ -36,7 +36,7 @@ export default function AccountSection() {
             name="delete"
             icon="delete-outline"
             color="error"
-            onPress={() => section.openDialog('delete')}
+            onPress={section.requestDeletion}
           />
         )}
       </Card>

@@ -5,10 +5,18 @@ import {getAccountErrorText} from '../../logic/accountText';
 import {getTranslation} from '../../logic/localization/localization';
 
 export default function useAccountSection() {
-  const {account, snackbar} = useCore();
+  const {account, snackbar, store} = useCore();
   const {status, email} = useStore((state) => state.account);
   // `name` is `signOut`, `discard` or `delete`.
   const [dialog, setDialog] = useState(null);
+
+  // An upload that fails at once would put "discard" under a double tap.
+  function requestSignOut() {
+    const {device, records} = store.getState();
+    const canUpload = device.isOnline && status === 'signedIn';
+    const isLossCertain = records.unsentCount > 0 && !canUpload;
+    setDialog({name: isLossCertain ? 'discard' : 'signOut'});
+  }
 
   /** Runs the action that dialog `name` confirms. Resolves to whether it ran. */
   async function runConfirmedAction(name) {
@@ -48,7 +56,8 @@ export default function useAccountSection() {
     status,
     email,
     dialog,
-    openDialog: (name) => setDialog({name}),
+    requestSignOut,
+    requestDeletion: () => setDialog({name: 'delete'}),
     // A request that was sent cannot be cancelled.
     closeDialog: () => !dialog.isLoading && setDialog(null),
     confirmDialog,

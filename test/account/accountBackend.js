@@ -45,6 +45,7 @@ export function createAccountBackend({pageSize = 1000} = {}) {
       : null;
   }
 
+  /** Returns whether `record` won. */
   function storeRecord(account, apiName, record) {
     const key = `${apiName}/${record.id}`;
     const stored = account.rows.get(key)?.record;
@@ -55,6 +56,7 @@ export function createAccountBackend({pageSize = 1000} = {}) {
       revision: account.revision,
       record: isLater ? record : stored,
     });
+    return isLater;
   }
 
   const handlers = {
@@ -89,20 +91,22 @@ export function createAccountBackend({pageSize = 1000} = {}) {
       accountsByEmail.delete(email);
     },
 
-    'PUT /progress': ({headers, body}) => {
+    'PUT /progress': ({headers, query, body}) => {
       const {account} = authenticate(headers);
+      let isUpToDate = account.revision === Number(query.cursor);
       const rejections = [];
       for (const apiName of API_NAMES) {
         body[apiName].forEach((record, index) => {
           const code = getRejectionCode(record);
           if (code) {
             rejections.push({record_type: apiName, index, code});
-          } else {
-            storeRecord(account, apiName, record);
+          } else if (!storeRecord(account, apiName, record)) {
+            isUpToDate = false;
           }
         });
       }
-      return {server_time: getServerTime(), rejections};
+      const cursor = isUpToDate ? account.revision : Number(query.cursor);
+      return {server_time: getServerTime(), cursor, rejections};
     },
 
     'GET /progress': ({headers, query}) => {

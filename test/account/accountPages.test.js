@@ -5,11 +5,10 @@ import {renderApp, runAndFlush} from '../support/renderApp';
 import {SIGN_IN_CODE, createAccountBackend} from './accountBackend';
 import {
   EMAIL,
-  createCompletion,
+  createFollow,
   getRequests,
   launchDevice,
   launchSignedInDevice,
-  saveRecords,
   setOnline,
 } from './devices';
 
@@ -152,10 +151,8 @@ describe('the account section', () => {
   });
 
   test('asks again before sign-out discards unsent writes', async () => {
-    await runAndFlush(async () => {
-      await setOnline(core, false);
-      await saveRecords(core, 'completions', createCompletion());
-    });
+    failRoute('PUT /progress', 503, 'service_unavailable');
+    await runAndFlush(() => core.records.save('follows', createFollow()));
     await press('settings.account.signOut');
 
     await press('settings.account.dialog.confirm');
@@ -164,6 +161,15 @@ describe('the account section', () => {
 
     await press('settings.account.dialog.confirm');
     expect(getStatus()).toBe('anonymous');
+  });
+
+  test('warns of unsent writes at once when offline', async () => {
+    await runAndFlush(() => setOnline(core, false));
+    await runAndFlush(() => core.records.save('follows', createFollow()));
+
+    await press('settings.account.signOut');
+
+    expect(screen.getByText('יש התקדמות שלא גובתה')).toBeOnTheScreen();
   });
 
   test('deletes the account only after confirmation', async () => {

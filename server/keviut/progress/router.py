@@ -11,30 +11,35 @@ from keviut.progress.schemas import ChangePage, PushResult, RecordBatch, format_
 
 MAX_PAGE_SIZE = 1000
 
+Cursor = Annotated[int, Query(ge=0, description="The `cursor` of the latest response")]
+
 router = APIRouter(tags=["progress"])
 
 
 @router.put("/progress")
 async def push_records(
-    batch: RecordBatch, identity: CurrentAccount, background_tasks: BackgroundTasks
+    batch: RecordBatch,
+    identity: CurrentAccount,
+    background_tasks: BackgroundTasks,
+    cursor: Cursor = 0,
 ) -> PushResult:
     """Store each record unless the server has a version with the same or a later `updated_at`."""
     now = datetime.now(UTC)
     records, rejections = service.partition_batch(batch, now)
     if records:
-        await service.store_records(identity.user_key, records)
+        cursor = await service.store_records(identity.user_key, records, cursor)
         event = Event(
             topic="progress", user_key=identity.user_key, origin_session_id=identity.session_id
         )
         # After the response, so that an unresponsive Redis does not delay a sync.
         background_tasks.add_task(publish_event, event)
-    return PushResult(server_time=now, rejections=rejections)
+    return PushResult(server_time=now, cursor=cursor, rejections=rejections)
 
 
 @router.get("/progress", response_model=ChangePage)
 async def pull_changes(
     identity: CurrentAccount,
-    cursor: Annotated[int, Query(ge=0, description="The `cursor` of the previous page")] = 0,
+    cursor: Cursor = 0,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = MAX_PAGE_SIZE,
 ) -> JSONResponse:
     """Return the records that changed after `cursor`, oldest change first."""

@@ -116,6 +116,7 @@ class Rejection(BaseModel):
 
 class PushResult(BaseModel):
     server_time: Timestamp
+    cursor: int = Field(description="Past the stored records, unless there is more to pull")
     rejections: list[Rejection]
 
 

@@ -9,8 +9,10 @@ from tests.progress.records import EARLY, LATE, create_batch, create_completion
 
 @pytest.fixture
 def push(client, learner_headers):
-    async def push_completions(*completions, headers=learner_headers):
-        response = await client.put("/progress", json={"completions": completions}, headers=headers)
+    async def push_completions(*completions, headers=learner_headers, **params):
+        response = await client.put(
+            "/progress", json={"completions": completions}, params=params, headers=headers
+        )
         return response.raise_for_status().json()
 
     return push_completions
@@ -53,9 +55,21 @@ async def test_sender_of_a_losing_record_pulls_the_stored_one_again(push, pull, 
     await push(stored)
     cursor = (await pull())["cursor"]
 
-    await push({**stored, "completed": False, "updated_at": losing_time})
+    result = await push({**stored, "completed": False, "updated_at": losing_time}, cursor=cursor)
 
-    assert (await pull(cursor=cursor))["completions"] == [stored]
+    assert (await pull(cursor=result["cursor"]))["completions"] == [stored]
+
+
+async def test_up_to_date_sender_does_not_pull_its_own_records(push, pull):
+    result = await push(create_completion(), create_completion(), cursor=0)
+
+    assert (await pull(cursor=result["cursor"]))["completions"] == []
+
+
+async def test_push_does_not_move_the_cursor_past_another_devices_write(push):
+    await push(create_completion())
+
+    assert (await push(create_completion(), cursor=0))["cursor"] == 0
 
 
 @pytest.mark.parametrize(
