@@ -4,12 +4,28 @@ import Svg, {Circle} from 'react-native-svg';
 import Icon from './Icon';
 import {useTheme} from './theme';
 
-const ICON_BY_RULE = {
-  streak_n: 'fire',
-  total_n: 'book-open-page-variant',
-  book_done: 'trophy-outline',
+// For each rule, the icons with the least threshold that takes them, highest first.
+const ICON_TIERS_BY_RULE = {
+  streak_n: [
+    [365, 'crown'],
+    [30, 'calendar-star'],
+    [0, 'fire'],
+  ],
+  total_n: [
+    [500, 'bookshelf'],
+    [10, 'book-open-page-variant'],
+    [0, 'sprout'],
+  ],
+  book_done: [[0, 'trophy']],
 };
 const RING_WIDTH = 2.5;
+
+function getEarnedIcon({rule, threshold}) {
+  const [, icon] = ICON_TIERS_BY_RULE[rule].find(
+    ([least]) => threshold >= least,
+  );
+  return icon;
+}
 
 /**
  * An achievement's badge: its icon when earned, otherwise a lock inside a ring
@@ -18,7 +34,9 @@ const RING_WIDTH = 2.5;
 export default function Medal({achievement, size = 56}) {
   const {colors} = useTheme();
   const isEarned = achievement?.isEarned ?? true;
-  const earnedIcon = ICON_BY_RULE[achievement?.rule] ?? 'check-decagram';
+  const earnedIcon = achievement
+    ? getEarnedIcon(achievement)
+    : 'check-decagram';
   const progress = isEarned ? 1 : achievement.value / achievement.threshold;
   const center = size / 2;
   const radius = center - RING_WIDTH / 2;

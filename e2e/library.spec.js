@@ -128,5 +128,5 @@ test('a unit can be marked for an earlier day from its menu', async ({
   await page.getByTestId('book.action.markDate').click();
   await page.getByRole('button', {name: /אתמול/}).click();
 
-  await expect(cell).toHaveAccessibleName('דף ג׳, נלמד');
+  await expect(cell).toHaveAccessibleName('דף ג (3), נלמד');
 });

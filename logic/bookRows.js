@@ -187,3 +187,15 @@ export function listUnitKeys(tree, firstSeq, lastSeq) {
 export function formatCellText(leaf) {
   return leaf.label_he.replace(/^\S+ |[׳״]/g, '');
 }
+
+/**
+ * The accessible name of a leaf's cell, such as "דף כא (21)": the visible text
+ * for voice control, and digits because speech reads bare letters as a word.
+ */
+export function formatLeafName(leaf) {
+  if (leaf.number === null) {
+    return leaf.label_he;
+  }
+  const numbers = [...new Set([leaf.number, leaf.last_number])].join('–');
+  return `${leaf.label_he.replace(/[׳״]/g, '')} (${numbers})`;
+}

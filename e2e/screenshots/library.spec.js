@@ -90,9 +90,12 @@ test('a followed book and its sheets', async ({app, page}) => {
 test('the other shapes of book', async ({app, page}) => {
   await app.launch();
   for (const params of [
-    {bookKey: 'mishnah_berurah'},
+    {bookKey: 'mishnah_berurah', branchKey: 'mishnah_berurah/part-6'},
     {bookKey: 'mishneh_torah'},
-    {bookKey: 'yalkut_shimoni'},
+    {
+      bookKey: 'yalkut_shimoni',
+      branchKey: 'yalkut_shimoni/nach/writings/proverbs',
+    },
     {bookKey: 'shemirat_halashon'},
   ]) {
     await app.openPage('Book', params);

@@ -22,7 +22,7 @@ async function saveStudyHistory(app, {dayCount, lessonsPerDay = 1}) {
         const date = new Date(todayMs - age * MS_PER_DAY);
         const isMissed = (age > 14 && age % 83 < 3) || age === 2;
         const extraCount =
-          options.lessonsPerDay - 1 + Math.max(0, ((age * age) % 7) - 2);
+          options.lessonsPerDay - 1 + Math.max(0, (((age * age) % 23) % 4) - 1);
         const units = [
           pages.at((TODAY_SEQ - age) % pages.length),
           ...Array.from(

@@ -15,6 +15,8 @@ export const LEAF_STATE_NAMES = [
 
 const BADGE_SIZE = 11;
 const CELL_RADIUS = 10;
+// The longest numerals, such as תתרפה, need a smaller font to fit a cell.
+const LONG_NUMERAL_LENGTH = 5;
 
 function getTextColor({isCompleted, isToday, isSelected}) {
   if (isSelected) {
@@ -26,7 +28,10 @@ function getTextColor({isCompleted, isToday, isSelected}) {
   return isToday ? 'accent' : 'text';
 }
 
-/** Each state has a shape as well as a colour: a badge, a ring or a rounder outline. */
+/**
+ * Each state of a leaf has a shape as well as a colour: a badge,
+ * a ring or a rounder outline.
+ */
 export default function LeafCell({text, ...leafState}) {
   const styles = useThemedStyles(createStyles);
   const {isCompleted, isPartial, isToday, isDownloaded, isSelected} = leafState;
@@ -41,7 +46,12 @@ export default function LeafCell({text, ...leafState}) {
         isCompleted && styles.completed,
         isSelected && styles.selected,
       ]}>
-      <NameText color={color} isCentered style={styles.text}>
+      <NameText
+        color={color}
+        isCentered
+        style={
+          text.length === LONG_NUMERAL_LENGTH ? styles.smallText : styles.text
+        }>
         {text}
       </NameText>
       {(isCompleted || isPartial) && (
@@ -86,6 +96,7 @@ const createStyles = (colors) =>
       backgroundColor: colors.inverseSurface,
     },
     text: {fontSize: 16},
+    smallText: {fontSize: 14},
     progressBadge: {position: 'absolute', top: 3, start: 4},
     downloadBadge: {position: 'absolute', bottom: 3, end: 4},
     todayRing: {

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
-import {formatCellText} from '../../logic/bookRows';
+import {formatCellText, formatLeafName} from '../../logic/bookRows';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 import LeafCell, {LEAF_STATE_NAMES} from './LeafCell';
@@ -11,7 +11,7 @@ function formatLeafLabel(leaf, leafState) {
   const stateTexts = LEAF_STATE_NAMES.filter((name) => leafState[name]).map(
     (name) => getTranslation(`book.states.${name}`),
   );
-  return [leaf.label_he, ...stateTexts].join(', ');
+  return [formatLeafName(leaf), ...stateTexts].join(', ');
 }
 
 function LeafRow({row, columnCount, getLeafState, onPress, onShowActions}) {

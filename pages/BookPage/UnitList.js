@@ -13,6 +13,8 @@ import {useUnitList} from './useUnitList';
 
 // Earlier branches must appear where the control that shows them was.
 const NO_POSITION_ANCHOR = {disabled: true};
+// One layout pass for the rows below the summary, instead of one for every two.
+const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 7};
 
 export default function UnitList({content, header}) {
   const list = useUnitList(content);
@@ -77,6 +79,7 @@ export default function UnitList({content, header}) {
         </Caption>
       }
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      overrideProps={FIRST_DRAW_OPTIONS}
       onLoad={list.revealAnchor}
     />
   );

@@ -63,6 +63,7 @@ export default function LibraryPage() {
       {page.query.trim() === '' ? (
         <FlashList
           data={page.rows}
+          overrideProps={{initialDrawBatchSize: page.rows.length}}
           renderItem={renderRow}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}

@@ -1,8 +1,9 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 
 import {useBookProgress} from '../../components/useBookProgress';
 import {useOpenPage} from '../../components/useOpenPage';
 import {useCore, useStore} from '../../data/store/context';
+import {selectActiveFollows} from '../../data/tracks/selectors';
 
 const isSingleBook = ({book}) => book.collection_kind === 'single';
 
@@ -25,6 +26,19 @@ function createRows(bookProgress) {
   ];
 }
 
+/** Loads the followed books, so that the likeliest next page opens without a skeleton. */
+function usePreloadedBooks() {
+  const {catalog} = useCore();
+  const follows = useStore(selectActiveFollows);
+
+  useEffect(() => {
+    // Book reports a failure when it is opened.
+    Promise.allSettled(
+      follows.map((follow) => catalog.loadBook(follow.book_key)),
+    );
+  }, [catalog, follows]);
+}
+
 export function useLibraryPage() {
   const {analytics, catalog, search} = useCore();
   const openPage = useOpenPage();
@@ -34,6 +48,7 @@ export function useLibraryPage() {
   const [query, setQuery] = useState('');
   const [isGuideVisible, setIsGuideVisible] = useState(false);
   const isSearchTracked = useRef(false);
+  usePreloadedBooks();
 
   function changeQuery(text) {
     if (text !== '' && !isSearchTracked.current) {

@@ -73,8 +73,8 @@ function BookProgressRow({progress, siyumim, onPress}) {
       testID={`progress.book.${book.key}`}
       aria-label={[
         book.title_he,
-        `${percentage}%`,
         countText,
+        `${percentage}%`,
         ...siyumTexts,
       ].join(', ')}
       onPress={onPress}

@@ -10,7 +10,7 @@ import {getTranslation} from '../../logic/localization/localization';
 import {fonts, spacing} from '../../styles/tokens';
 
 const TILE_MIN_WIDTH = 84;
-// A number with a thousands separator leaves no room for the icon below this width.
+// Below this width, large numbers need a smaller font and the icon's room.
 const WIDE_SCREEN_WIDTH = 380;
 
 export default function StatTiles({streaks, lessonCount}) {
@@ -46,7 +46,8 @@ function Tile({name, icon, value, valueLabel, isAccent = false}) {
   const styles = useThemedStyles(createStyles);
   const {width, fontScale} = useWindowDimensions();
   const title = getTranslation(`progress.${name}`);
-  const hasIcon = value < (width < WIDE_SCREEN_WIDTH ? 1000 : 10000);
+  const isNarrow = width < WIDE_SCREEN_WIDTH;
+  const hasIcon = value < (isNarrow ? 1000 : 10000);
 
   return (
     <Card
@@ -63,7 +64,7 @@ function Tile({name, icon, value, valueLabel, isAccent = false}) {
         <NameText
           testID={`progress.${name}.value`}
           color={isAccent ? 'accent' : 'text'}
-          style={styles.value}>
+          style={[styles.value, isNarrow && styles.narrowValue]}>
           {formatNumber(value)}
         </NameText>
         {hasIcon && (
@@ -90,4 +91,5 @@ const createStyles = (colors) =>
       justifyContent: 'space-between',
     },
     value: {fontFamily: fonts.serifBold, fontSize: 26, lineHeight: 34},
+    narrowValue: {fontSize: 20},
   });

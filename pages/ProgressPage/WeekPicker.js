@@ -4,8 +4,8 @@ import Chip from '../../components/buttons/Chip';
 import Touchable from '../../components/buttons/Touchable';
 import {BodyText, Caption} from '../../components/text/Text';
 import {useTheme, useThemedStyles} from '../../components/theme';
-import {DAYS_PER_WEEK, getWeekday} from '../../logic/calendar';
-import {formatWeekdayAndCivilDate} from '../../logic/dateFormat';
+import {DAYS_PER_WEEK, addDays, getWeekday} from '../../logic/calendar';
+import {formatCivilDate, getShortWeekdayName} from '../../logic/dateFormat';
 import {getTranslation} from '../../logic/localization/localization';
 import {radii, spacing} from '../../styles/tokens';
 import {getDayColor} from './heatmapGeometry';
@@ -49,16 +49,15 @@ export default function WeekPicker({weeks, date, onSelectDate}) {
         aria-label={getTranslation('progress.day.week')}
         style={styles.days}>
         {Array.from({length: DAYS_PER_WEEK}, (_, weekday) => {
-          const day = weeks[weekIndex][weekday];
-          return day ? (
+          const dayDate = addDays(weeks[weekIndex][0].date, weekday);
+          return (
             <DayButton
               key={weekday}
-              day={day}
-              isSelected={day.date === date}
-              onPress={() => onSelectDate(day.date)}
+              date={dayDate}
+              day={weeks[weekIndex][weekday]}
+              isSelected={dayDate === date}
+              onPress={() => onSelectDate(dayDate)}
             />
-          ) : (
-            <View key={weekday} style={styles.day} />
           );
         })}
       </View>
@@ -66,38 +65,48 @@ export default function WeekPicker({weeks, date, onSelectDate}) {
   );
 }
 
-function DayButton({day, isSelected, onPress}) {
-  const styles = useThemedStyles(createStyles);
-  const {colors} = useTheme();
-  const label = [
-    formatWeekdayAndCivilDate(day.date),
-    day.isHolyDay && getTranslation('progress.heatmap.holyDay'),
-    day.lessonCount > 0
+function formatDayLabel(date, day) {
+  return [
+    getShortWeekdayName(getWeekday(date)),
+    formatCivilDate(date),
+    day?.isHolyDay && getTranslation('progress.heatmap.holyDay'),
+    day?.lessonCount > 0
       ? getTranslation('common.lessons', {count: day.lessonCount})
       : getTranslation('progress.day.noStudyShort'),
-  ];
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** `day` is undefined for a date after today. */
+function DayButton({date, day, isSelected, onPress}) {
+  const styles = useThemedStyles(createStyles);
+  const {colors} = useTheme();
 
   return (
     <Touchable
-      testID={`progress.day.${day.date}`}
+      testID={`progress.day.${date}`}
       role="radio"
-      aria-label={label.filter(Boolean).join(', ')}
+      aria-label={formatDayLabel(date, day)}
       aria-checked={isSelected}
+      isDisabled={!day}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selectedDay]}>
       <Caption maxFontSizeMultiplier={1.4}>
-        {getTranslation(`progress.day.weekdayInitials.${getWeekday(day.date)}`)}
+        {getTranslation(`progress.day.weekdayInitials.${getWeekday(date)}`)}
       </Caption>
       <BodyText weight="bold" maxFontSizeMultiplier={1.4}>
-        {Number(day.date.slice(-2))}
+        {Number(date.slice(-2))}
       </BodyText>
-      <View
-        style={[
-          styles.swatch,
-          day.isHolyDay && styles.holySwatch,
-          {backgroundColor: colors[getDayColor(day)]},
-        ]}
-      />
+      {day && (
+        <View
+          style={[
+            styles.swatch,
+            day.isHolyDay && styles.holySwatch,
+            {backgroundColor: colors[getDayColor(day)]},
+          ]}
+        />
+      )}
     </Touchable>
   );
 }

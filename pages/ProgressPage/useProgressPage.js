@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useDeferredValue, useState} from 'react';
 
 import {useBookProgress} from '../../components/useBookProgress';
 import {useCatalogLoad} from '../../components/useCatalogLoad';
@@ -40,7 +40,8 @@ export function useProgressPage() {
     streaks: useStore(selectStreaks),
     lessonCount: useStore(selectLessonCount),
     weeks: useStore(selectHeatmapWeeks),
-    achievements: useStore(selectAchievements),
+    // The grid is at the end of the page, so it renders after the first frame.
+    achievements: useDeferredValue(useStore(selectAchievements), []),
     books: bookProgress.filter(
       ({book, completedCount}) =>
         completedCount > 0 ||

@@ -26,7 +26,7 @@ describe('the opening position', () => {
       core.tracks.followSchedule('daf_yomi'),
     );
     expect(getUnitCell('bavli/temurah/21')).toHaveAccessibleName(
-      /^דף כ״א, השיעור של היום/,
+      /^דף כא \(21\), השיעור של היום/,
     );
     expect(screen.queryByTestId('book.branch.bavli/berakhot')).toBeNull();
 
@@ -69,11 +69,13 @@ test('completed and partly heard units are named as such', async () => {
     });
   });
 
-  expect(getUnitCell('bavli/berakhot/2')).toHaveAccessibleName('דף ב׳, נלמד');
-  expect(getUnitCell('bavli/berakhot/3')).toHaveAccessibleName(
-    'דף ג׳, באמצע ההאזנה',
+  expect(getUnitCell('bavli/berakhot/2')).toHaveAccessibleName(
+    'דף ב (2), נלמד',
   );
-  expect(getUnitCell('bavli/berakhot/4')).toHaveAccessibleName('דף ד׳');
+  expect(getUnitCell('bavli/berakhot/3')).toHaveAccessibleName(
+    'דף ג (3), באמצע ההאזנה',
+  );
+  expect(getUnitCell('bavli/berakhot/4')).toHaveAccessibleName('דף ד (4)');
 });
 
 test('a downloaded unit is named as such', async () => {
@@ -84,7 +86,7 @@ test('a downloaded unit is named as such', async () => {
   );
 
   expect(getUnitCell('bavli/berakhot/2')).toHaveAccessibleName(
-    'דף ב׳, שמור במכשיר',
+    'דף ב (2), שמור במכשיר',
   );
 });
 

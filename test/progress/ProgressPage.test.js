@@ -105,5 +105,5 @@ test('achievements show what is earned and the progress toward the rest', async 
   ).toHaveAccessibleName('חזקה, הושג');
   expect(
     screen.getByTestId('progress.achievement.streak_7'),
-  ).toHaveAccessibleName('שבוע ברצף, טרם הושג, 3 מתוך 7');
+  ).toHaveAccessibleName('שבוע ברצף, 3 מתוך 7, טרם הושג');
 });
