@@ -1,6 +1,7 @@
 """Hebrew numerals, and the spelling-independent form of a title."""
 
 import unicodedata
+from functools import lru_cache
 
 import regex
 
@@ -17,6 +18,7 @@ IGNORED_CHARACTERS = regex.compile(r"[\p{Mark}\p{Format}'\"`׳״‘’“”]")
 WORD = regex.compile(r"[0-9]+|[א-ת]+|[^\W\d_א-ת]+")
 
 
+@lru_cache(maxsize=MAX_NUMBER)
 def spell_number(number: int) -> str:
     letters = ""
     for letter, value in reversed(LETTER_VALUES.items()):

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from typing import NamedTuple
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.admin.audit import AuditLog
@@ -39,21 +39,19 @@ async def fetch_stored_files(
     session: AsyncSession, book: Book, edition: Edition
 ) -> dict[tuple[str, MediaKind], StoredFile]:
     """Return the files of the edition's lessons, by unit key and kind."""
+    is_published = func.coalesce(Lesson.published_at <= datetime.now(UTC), False)
     rows = await session.execute(
-        select(Unit.key, Lesson)
-        .join(Lesson.unit)
+        select(Unit.key, Lesson.audio_path, Lesson.audio_bytes, Lesson.pdf_path, Lesson.pdf_bytes)
+        .add_columns(is_published.label("is_published"))
+        .join_from(Lesson, Unit)
         .where(Unit.book_id == book.id, Lesson.edition == edition)
     )
-    now = datetime.now(UTC)
     files: dict[tuple[str, MediaKind], StoredFile] = {}
-    for unit_key, lesson in rows:
-        is_published = lesson.is_published(now)
-        if lesson.audio_path and lesson.audio_bytes:
-            files[unit_key, "audio"] = StoredFile(
-                lesson.audio_path, lesson.audio_bytes, is_published
-            )
-        if lesson.pdf_path and lesson.pdf_bytes:
-            files[unit_key, "pdf"] = StoredFile(lesson.pdf_path, lesson.pdf_bytes, is_published)
+    for row in rows:
+        if row.audio_path:
+            files[row.key, "audio"] = StoredFile(row.audio_path, row.audio_bytes, row.is_published)
+        if row.pdf_path:
+            files[row.key, "pdf"] = StoredFile(row.pdf_path, row.pdf_bytes, row.is_published)
     return files
 
 

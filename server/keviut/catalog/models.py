@@ -130,9 +130,6 @@ class Lesson(Base):
 
     unit: Mapped[Unit] = relationship(lazy="raise")
 
-    def is_published(self, now: datetime) -> bool:
-        return self.published_at is not None and self.published_at <= now
-
 
 class Schedule(Base):
     __tablename__ = "schedules"

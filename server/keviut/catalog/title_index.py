@@ -3,6 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from keviut.catalog.hebrew import split_words
@@ -39,6 +40,7 @@ class TitleMatch(NamedTuple):
     end_index: int
 
 
+@lru_cache(maxsize=256)  # Consecutive files repeat their directories' names.
 def split_significant_words(text: str) -> tuple[str, ...]:
     words = split_words(text)
     return tuple(word.lstrip("0") or "0" for word in words if word not in GENERIC_WORDS)
