@@ -18,7 +18,9 @@ export const formatDate = (date) =>
   date ? dateFormat.format(new Date(date)) : '';
 
 export const formatDateTime = (timestamp) =>
-  timestamp ? dateTimeFormat.format(new Date(timestamp)) : '';
+  timestamp
+    ? dateTimeFormat.format(new Date(timestamp)).replace(', ', '\u00A0·\u00A0')
+    : '';
 
 export const formatShekels = (amount) => shekelFormat.format(amount);
 

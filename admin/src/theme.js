@@ -40,6 +40,15 @@ export const theme = createTheme(
           },
         },
       },
+      // react-admin labels a row checkbox's wrapper; the label belongs on its input.
+      MuiCheckbox: {
+        defaultProps: {
+          slotProps: {
+            root: {'aria-label': null},
+            input: (ownerState) => ({'aria-label': ownerState['aria-label']}),
+          },
+        },
+      },
       MuiFormControl: {
         defaultProps: {
           variant: 'outlined',

@@ -1,7 +1,7 @@
 import CloudUploadIcon from '@mui/icons-material/CloudUploadOutlined';
 import HomeIcon from '@mui/icons-material/HomeOutlined';
-import {Box, Divider, Typography} from '@mui/material';
-import {AppBar, Layout, Menu, TitlePortal} from 'react-admin';
+import {Box, Button, Divider, Typography} from '@mui/material';
+import {AppBar, Layout, Menu, TitlePortal, useGetIdentity, useLogout} from 'react-admin';
 
 const menuDivider = <Divider aria-hidden sx={{mx: 2, my: 1}} />;
 
@@ -31,9 +31,21 @@ function ConsoleMenu() {
   );
 }
 
+function SignOut() {
+  const {identity} = useGetIdentity();
+  const logout = useLogout();
+
+  return (
+    <>
+      <Typography variant="body2" noWrap sx={{mx: 2}}>{identity?.fullName}</Typography>
+      <Button color="inherit" onClick={() => logout()}>יציאה</Button>
+    </>
+  );
+}
+
 function ConsoleAppBar() {
   return (
-    <AppBar alwaysOn>
+    <AppBar alwaysOn userMenu={<SignOut />}>
       <Box sx={{width: {md: 188}, px: 1}}>
         <Typography variant="h5" component="span">
           קביעות

@@ -35,11 +35,7 @@ export const reactAdminMessages = {
     unselect: 'ביטול הבחירה',
     update: 'עדכון',
   },
-  auth: {
-    auth_check_error: 'יש להיכנס כדי להמשיך.',
-    logout: 'יציאה',
-    user_menu: 'החשבון שלכם',
-  },
+  auth: {auth_check_error: 'יש להיכנס כדי להמשיך.'},
   boolean: {true: 'כן', false: 'לא', null: 'הכול'},
   input: {
     references: {

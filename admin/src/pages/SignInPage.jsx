@@ -16,6 +16,13 @@ import {normalizeEmail} from '../../../logic/email';
 import {normalizeSignInCode} from '../../../logic/signInCode';
 import {sendRequest} from '../api/client';
 
+function getErrorText(error, isCodeSent) {
+  if (error.code !== 'invalid_request') {
+    return error.message;
+  }
+  return isCodeSent ? 'הקוד צריך להכיל 6 ספרות.' : 'כתובת הדוא״ל אינה תקינה.';
+}
+
 export default function SignInPage() {
   const [email, setEmail] = useState('');
   const [code, setCode] = useState('');
@@ -99,7 +106,7 @@ export default function SignInPage() {
           )}
           {currentStep.isError && (
             <Alert severity="error" sx={{textAlign: 'start'}}>
-              {currentStep.error.message}
+              {getErrorText(currentStep.error, isCodeSent)}
             </Alert>
           )}
           <Button

@@ -6,6 +6,7 @@ import {
   LinearProgress,
   Typography,
 } from '@mui/material';
+import {Fragment} from 'react';
 
 import {formatBytes} from '../../../../logic/format';
 import {FILE_EXTENSIONS} from '../../api/uploadFile';
@@ -80,7 +81,7 @@ export default function FileRow({row, queue, onPickUnit, style}) {
   return (
     <Box role="listitem" aria-label={row.name} style={style} sx={ROW_STYLE}>
       <Typography variant="body2" noWrap title={row.name}>
-        <bdi>{row.name}</bdi>
+        {row.name.split('/').map((segment, index) => (<Fragment key={index}>{index > 0 && ' › '}<bdi>{segment}</bdi></Fragment>))}
       </Typography>
       <Typography variant="body2" color="textSecondary">
         {formatBytes(row.file.size)}

@@ -16,6 +16,7 @@ const PROBLEM_STATES = [
   'duplicate',
   'failed',
 ];
+const nameCollator = new Intl.Collator('he', {numeric: true});
 const ARRIVED_STATES = ['uploaded', 'skipped'];
 
 /** The relative path of a dropped or chosen file, without a leading `/` or `./`. */
@@ -44,7 +45,9 @@ export function mergeMatches(rows, files, matches) {
       }
     },
   );
-  return [...rowsByName.values()];
+  return [...rowsByName.values()].sort((first, second) =>
+    nameCollator.compare(first.name, second.name),
+  );
 }
 
 const getTargetKey = (row) => `${row.unit?.id}/${row.kind}`;
