@@ -6,6 +6,7 @@ import backgroundFetch from './adapters/backgroundFetch';
 import clock from './adapters/clock';
 import config from './adapters/config';
 import createUuid from './adapters/createUuid';
+import fetch from './adapters/fetch';
 import fileSystem from './adapters/fileSystem';
 import inAppBrowser from './adapters/inAppBrowser';
 import keychain from './adapters/keychain';
@@ -28,6 +29,7 @@ const core = createCore({
   clock,
   config,
   createUuid,
+  fetch,
   fileSystem,
   inAppBrowser,
   keychain,
@@ -39,7 +41,6 @@ const core = createCore({
   share,
   Slider,
   timePicker,
-  fetch,
   WebSocket,
 });
 
