@@ -27,7 +27,8 @@ export default function Slider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS has no trait for role="slider", so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -37,6 +38,8 @@ export default function Slider({
         // Both native sliders follow the forced layout direction.
         inverted={I18nManager.isRTL}
         tapToSeek
+        // Without a step, Android divides the whole range into 128 positions.
+        step={1}
         importantForAccessibility="no"
         value={value}
         maximumValue={maximumValue}

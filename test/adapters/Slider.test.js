@@ -49,3 +49,19 @@ test.each([
 
   expect(onSlidingComplete).toHaveBeenCalledWith(expected);
 });
+
+test('it has the role that both screen readers can adjust', () => {
+  renderSlider();
+
+  const {props} = screen.getByLabelText('המיקום בשיעור');
+
+  // `role` would take precedence over `accessibilityRole`.
+  expect([props.role, props.accessibilityRole]).toEqual([
+    undefined,
+    'adjustable',
+  ]);
+});
+
+test('every whole second can be selected', () => {
+  expect(renderSlider().nativeView.props.step).toBe(1);
+});

@@ -30,3 +30,7 @@ test('events are emitted through reactContext', () => {
   expect(musicService).not.toContain('reactNativeHost');
   expect(musicService.match(/reactContext\s+\?\.getJSModule/g)).toHaveLength(2);
 });
+
+test('Android does not restart the service after killing the process', () => {
+  expect(musicService).toContain('return START_NOT_STICKY');
+});
