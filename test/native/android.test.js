@@ -106,17 +106,27 @@ test('the activity rotates without being recreated', () => {
   );
 });
 
-test('no app data is backed up or transferred', () => {
+test('backup is on, with rules for every Android version', () => {
+  expect(manifest.application).toMatchObject({
+    allowBackup: 'true',
+    dataExtractionRules: '@xml/data_extraction_rules',
+    fullBackupContent: '@xml/backup_rules',
+  });
+});
+
+test('a backup has the databases, and neither downloads nor the token', () => {
   const rules = parseXml(`${MAIN}/res/xml/data_extraction_rules.xml`)[
     'data-extraction-rules'
   ];
+  const sections = [
+    rules['cloud-backup'],
+    rules['device-transfer'],
+    parseXml(`${MAIN}/res/xml/backup_rules.xml`)['full-backup-content'],
+  ];
 
-  expect(manifest.application.allowBackup).toBe('false');
-  for (const section of [rules['cloud-backup'], rules['device-transfer']]) {
-    expect(section.exclude.map(({domain}) => domain)).toEqual(
-      expect.arrayContaining(['file', 'database', 'sharedpref']),
-    );
-  }
+  expect(sections).toEqual(
+    Array(3).fill({include: {domain: 'database', path: '.'}}),
+  );
 });
 
 test('a release is signed with a key from Gradle properties', () => {

@@ -91,8 +91,12 @@ test('a phone can rotate to landscape', () => {
   );
 });
 
-test('the location prompt is in Hebrew', () => {
-  expect(info.NSLocationWhenInUseUsageDescription).toMatch(/^[א-ת ,.]+$/);
+// The App Store requires a text for each authorization API that a library links.
+test.each([
+  'NSLocationWhenInUseUsageDescription',
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
+])('%s is in Hebrew', (key) => {
+  expect(info[key]).toMatch(/^[א-ת ,.]+$/);
 });
 
 test('the marketing version equals that of package.json', () => {

@@ -1,21 +1,14 @@
 <?xml version="1.0" encoding="utf-8"?>
 <!--
-  Nothing leaves the device: anonymous progress is private to it, the session token is encrypted
-  with a key that cannot be restored, and lessons can be downloaded again. An account is the backup.
+  Android 12 and later; backup_rules.xml has the same rule for earlier versions.
+  The databases hold the learner's history, of which an anonymous learner has no other copy.
+  Everything else stays out, including the downloaded lessons and the session token in files/.
 -->
 <data-extraction-rules>
     <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <include domain="database" path="." />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <include domain="database" path="." />
     </device-transfer>
 </data-extraction-rules>
