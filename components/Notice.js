@@ -4,6 +4,7 @@ import {radii, spacing} from '../styles/tokens';
 import Icon from './Icon';
 import {Caption} from './text/Text';
 import {useThemedStyles} from './theme';
+import {useAnnouncement} from './useAnnouncement';
 
 /** An inline message that screen readers announce. `children` is an optional action. */
 export default function Notice({
@@ -15,6 +16,7 @@ export default function Notice({
   testID,
 }) {
   const styles = useThemedStyles(createStyles);
+  useAnnouncement(message);
 
   return (
     <View testID={testID} style={styles.notice}>
@@ -23,10 +25,7 @@ export default function Notice({
         size={20}
         color={isError ? 'error' : 'primary'}
       />
-      <View
-        role={isError ? 'alert' : 'status'}
-        aria-live="polite"
-        style={styles.texts}>
+      <View role={isError ? 'alert' : 'status'} style={styles.texts}>
         {title ? (
           <Caption weight="bold" color="text">
             {title}

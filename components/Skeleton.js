@@ -15,6 +15,7 @@ export default function Skeleton({
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={getTranslation('common.loading')}
       style={[

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../styles/tokens';
+import ErrorText from '../text/ErrorText';
 import {Caption} from '../text/Text';
 import InputBox from './InputBox';
 
@@ -34,11 +35,7 @@ export default function TextField({
         endElement={counter}
         {...inputProps}
       />
-      {error ? (
-        <Caption color="error" role="alert" aria-live="polite">
-          {error}
-        </Caption>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {hint && !error ? <Caption>{hint}</Caption> : null}
     </View>
   );

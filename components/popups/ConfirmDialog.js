@@ -3,6 +3,7 @@ import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {getTranslation} from '../../logic/localization/localization';
 import {radii, spacing} from '../../styles/tokens';
 import Button from '../buttons/Button';
+import ErrorText from '../text/ErrorText';
 import {BodyText, Heading} from '../text/Text';
 import {useThemedStyles} from '../theme';
 
@@ -34,11 +35,7 @@ export default function ConfirmDialog({
         <View testID={testID} style={styles.dialog}>
           <Heading>{title}</Heading>
           <BodyText color="textSecondary">{message}</BodyText>
-          {error ? (
-            <BodyText color="error" role="alert">
-              {error}
-            </BodyText>
-          ) : null}
+          {error ? <ErrorText>{error}</ErrorText> : null}
           <View style={styles.actions}>
             <Button
               testID={`${testID}.confirm`}

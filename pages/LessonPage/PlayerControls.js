@@ -5,6 +5,7 @@ import DownloadButton from '../../components/downloads/DownloadButton';
 import Icon from '../../components/Icon';
 import PlayButton from '../../components/player/PlayButton';
 import SkipButton from '../../components/player/SkipButton';
+import ErrorText from '../../components/text/ErrorText';
 import {Caption} from '../../components/text/Text';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
@@ -33,9 +34,9 @@ export default function PlayerControls({unit, lesson, isOtherEdition}) {
       {transport.errorCode && (
         <View testID="lesson.playbackError" style={styles.notice}>
           <Icon name="alert-circle-outline" size={20} color="error" />
-          <Caption role="alert" weight="bold" color="error" style={styles.fill}>
+          <ErrorText weight="bold" style={styles.fill}>
             {getTranslation(`lesson.errors.${transport.errorCode}`)}
-          </Caption>
+          </ErrorText>
           <Chip
             testID="lesson.retry"
             icon="refresh"
