@@ -1,3 +1,5 @@
+const {version: babelRuntimeVersion} = require('@babel/runtime/package.json');
+
 const API_URL_PATTERN = /^https:\/\/[\w.-]+(:\d+)?(\/[\w./-]*)?$/;
 
 /**
@@ -29,4 +31,15 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // The worklets plugin must be last.
   plugins: [inlineApiUrl, 'react-native-worklets/plugin'],
+  env: {
+    production: {
+      // Without the runtime's version, Babel copies its newer helpers into every module.
+      presets: [
+        [
+          'module:@react-native/babel-preset',
+          {enableBabelRuntime: babelRuntimeVersion},
+        ],
+      ],
+    },
+  },
 };

@@ -8,6 +8,11 @@ const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const PLATFORMS = ['android', 'ios'];
 // A reserved domain: these bundles are inspected and never installed.
 const PLACEHOLDER_API_URL = 'https://api.keviut.example';
+const HERMESC_BY_HOST = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
 
 const execFileAsync = promisify(execFile);
 
@@ -57,6 +62,25 @@ async function buildBundle(platform, outputDirectory) {
   return {bundlePath, sourceFiles};
 }
 
+/** Returns the size of the bytecode in bytes. */
+async function compileBytecode(bundlePath) {
+  const bytecodePath = `${bundlePath}.hbc`;
+  const hermescPath = path.join(
+    ROOT_DIRECTORY,
+    'node_modules/hermes-compiler/hermesc',
+    HERMESC_BY_HOST[process.platform],
+  );
+  await execFileAsync(hermescPath, [
+    '-w',
+    '-emit-binary',
+    '-O',
+    '-output-source-map',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
+  return (await fs.stat(bytecodePath)).size;
+}
+
 /** Runs a script's task with a temporary directory. A failure sets the exit code. */
 async function runWithTemporaryDirectory(task) {
   const directory = await fs.mkdtemp(path.join(os.tmpdir(), 'keviut-'));
@@ -74,7 +98,7 @@ module.exports = {
   PLATFORMS,
   ROOT_DIRECTORY,
   buildBundle,
-  execFileAsync,
+  compileBytecode,
   runReactNativeScript,
   runWithTemporaryDirectory,
 };

@@ -1,6 +1,4 @@
 /** Builds both release bundles, checks their contents and compiles them with hermesc. */
-const fs = require('node:fs');
-const path = require('node:path');
 const licenses = require('../../assets/licenses.json');
 const {
   findDevelopmentFiles,
@@ -9,17 +7,10 @@ const {
 } = require('../release/bundleContents');
 const {
   PLATFORMS,
-  ROOT_DIRECTORY,
   buildBundle,
-  execFileAsync,
+  compileBytecode,
   runWithTemporaryDirectory,
 } = require('../release/reactNativeCli');
-
-const HERMESC_BY_HOST = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
 
 function checkContents(platform, sourceFiles) {
   const developmentFiles = findDevelopmentFiles(sourceFiles);
@@ -40,25 +31,6 @@ function checkContents(platform, sourceFiles) {
       `assets/licenses.json lacks ${unlistedNames.join(', ')}. Run "npm run generate:licenses".`,
     );
   }
-}
-
-/** Returns the size of the bytecode in bytes. */
-async function compileBytecode(bundlePath) {
-  const bytecodePath = `${bundlePath}.hbc`;
-  const hermescPath = path.join(
-    ROOT_DIRECTORY,
-    'node_modules/hermes-compiler/hermesc',
-    HERMESC_BY_HOST[process.platform],
-  );
-  await execFileAsync(hermescPath, [
-    '-w',
-    '-emit-binary',
-    '-O',
-    '-output-source-map',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
-  return fs.statSync(bytecodePath).size;
 }
 
 runWithTemporaryDirectory(async (outputDirectory) => {
