@@ -13,7 +13,7 @@ const MESSAGES_BY_CAUSE = {
   out_of_range: 'המספר מחוץ לטווח המותר',
   invalid_value: 'הערך אינו תקין',
   invalid_text: 'הטקסט מכיל תווים שאי אפשר להציג',
-  invalid_coordinate: 'יש לכתוב מספר עשרוני, למשל 31.778',
+  numeric_weekday: 'כתבו את שם היום, כי מספר יכול להתפרש בשתי דרכים',
   invalid_weekday: 'יש לכתוב את שם היום, למשל ״ראשון״',
   invalid_time: 'יש לכתוב שעה, למשל 7:30',
   duplicate_row: 'השורה כבר מופיעה בקובץ',
@@ -25,6 +25,15 @@ const MESSAGES_BY_CAUSE = {
   too_deep: 'יש יותר מדי רמות של חטיבות',
 };
 
+function describeValue(cause, value) {
+  if (!value) {
+    return '';
+  }
+  return cause === 'duplicate_row'
+    ? ` (ראו שורה ${value})`
+    : ` (נכתב: ״${value}״)`;
+}
+
 /** "שורה 3, עמודה ״שעה״: יש לכתוב שעה, למשל 7:30 (נכתב: ״ערב״)." */
 export function getCsvProblemMessage({row, column, cause, value}) {
   const location = [
@@ -35,5 +44,5 @@ export function getCsvProblemMessage({row, column, cause, value}) {
     .join(', ');
   const explanation =
     MESSAGES_BY_CAUSE[cause] ?? MESSAGES_BY_CAUSE.invalid_value;
-  return `${location && `${location}: `}${explanation}${value ? ` (נכתב: ״${value}״)` : ''}.`;
+  return `${location && `${location}: `}${explanation}${describeValue(cause, value)}.`;
 }

@@ -44,11 +44,6 @@ export default {
         }>
         <DataTable.Col source="title_he" label="שם" />
         <DataTable.Col source="description_he" label="תיאור" disableSort />
-        <DataTable.Col
-          source="pending_request_count"
-          label="בקשות ממתינות"
-          disableSort
-        />
         <DataTable.Col label="פתוחה">
           <RecordSwitch
             resource="memberships"
