@@ -43,7 +43,7 @@ function AppContent({navigatorProps}) {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {status === 'error' && <RecoveryView onRetry={() => startCore(core)} />}
       {status === 'ready' && (
-        <ErrorBoundary>
+        <ErrorBoundary onRecover={core.recovery.recover}>
           <RootNavigator {...navigatorProps} />
         </ErrorBoundary>
       )}

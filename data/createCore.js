@@ -15,6 +15,7 @@ import {createLiveController} from './live/liveController';
 import {createPageRequestsController} from './pageRequests/pageRequestsController';
 import {createPlaybackController} from './playback/playbackController';
 import {createRecordsController} from './records/recordsController';
+import {createRecoveryController} from './recovery/recoveryController';
 import {createRemindersController} from './reminders/remindersController';
 import {createSearchController} from './search/searchController';
 import {createSettingsController} from './settings/settingsController';
@@ -48,6 +49,7 @@ const CONTROLLER_FACTORIES = {
   donations: createDonationsController,
   dedications: createDedicationsController,
   community: createCommunityController,
+  recovery: createRecoveryController,
   live: createLiveController,
   backgroundRefresh: createBackgroundRefreshController,
 };

@@ -3,10 +3,10 @@ import {createListCache} from '../storage/listCache';
 /**
  * Keeps `slice[name] = {items, error}` equal to the list at `path`. `items` is
  * null until the cache or the server provides it, and `error` is the ApiError of
- * the last refresh.
+ * the last refresh. `isItem` validates each cached item.
  */
-export function createCachedList({api, storage, slice, name, path}) {
-  const cache = createListCache(storage, name);
+export function createCachedList({api, storage, slice, name, path, isItem}) {
+  const cache = createListCache(storage, name, isItem);
   const getList = () => slice.get()[name];
   const updateList = (changes) =>
     slice.set({[name]: {...getList(), ...changes}});
@@ -38,6 +38,10 @@ export function createCachedList({api, storage, slice, name, path}) {
     }
   }
 
-  slice.set({[name]: {items: null, error: null}});
-  return {refresh};
+  function clear() {
+    slice.set({[name]: {items: null, error: null}});
+  }
+
+  clear();
+  return {refresh, clear};
 }

@@ -1,5 +1,6 @@
 import {getBookKey} from '../../logic/units';
 import {deduplicateCalls} from './cache';
+import {isVersionedLessons} from './shapes';
 
 const getLessonsKey = (branchKey) => `lessons/${branchKey}`;
 
@@ -47,8 +48,11 @@ export function createBranchLessons({slice, api, cache, getBookVersions}) {
   }
 
   const readLessons = deduplicateCalls(async (branchKey) => {
-    const cached = await cache.read(getLessonsKey(branchKey));
-    if (cached?.lessons && !getLoadedLessons(branchKey)) {
+    const cached = await cache.read(
+      getLessonsKey(branchKey),
+      isVersionedLessons,
+    );
+    if (cached && !getLoadedLessons(branchKey)) {
       setLessons(branchKey, cached);
     }
   });
@@ -66,5 +70,5 @@ export function createBranchLessons({slice, api, cache, getBookVersions}) {
     return getLoadedLessons(branchKey);
   }
 
-  return {loadLessons, revalidate};
+  return {loadLessons, revalidate, clear: () => versionByBranchKey.clear()};
 }

@@ -1,17 +1,22 @@
-const KEY_PREFIX = 'cache/catalog/';
+import {CACHE_KEY_PREFIX} from '../storage/storage';
+
+const KEY_PREFIX = `${CACHE_KEY_PREFIX}catalog/`;
 
 /** Storage for refetchable values: a failed read is a cache miss, and a failed write loses nothing. */
 export function createCache(storage) {
   /** Returns the values in the order of `keys`, with null for each miss. */
-  async function readMany(keys) {
+  async function readMany(keys, isValid) {
     const values = await storage
-      .readMany(keys.map((key) => KEY_PREFIX + key))
+      .readMany(
+        keys.map((key) => KEY_PREFIX + key),
+        isValid,
+      )
       .catch(() => ({}));
     return keys.map((key) => values[KEY_PREFIX + key] ?? null);
   }
 
-  async function read(key) {
-    const [value] = await readMany([key]);
+  async function read(key, isValid) {
+    const [value] = await readMany([key], isValid);
     return value;
   }
 

@@ -4,6 +4,7 @@ import {createBranchLessons} from './branchLessons';
 import {createCache} from './cache';
 import {STANDARD_EDITION, createIndexState} from './catalogIndex';
 import {getBookTree, selectBook, selectLesson, selectUnit} from './selectors';
+import {isIndex} from './shapes';
 import {createUnitTrees} from './unitTrees';
 
 const INDEX_KEY = 'index';
@@ -24,13 +25,15 @@ const INITIAL_STATE = {
 
 /**
  * Serves the catalog from memory, then storage, then the network. A cached value never waits for a request,
- * and a method rejects with an ApiError only when the value is neither cached nor fetchable.
+ * and a method rejects with an ApiError only when the value is neither cached nor fetchable. With the option
+ * `isCacheOnly`, the methods that take it reject instead of fetching a tree.
  */
 export function createCatalogController({store, storage, api}) {
   const slice = createSlice(store, 'catalog', INITIAL_STATE);
   const cache = createCache(storage);
   const trees = createUnitTrees({slice, api, cache, getBookVersions});
   const lessons = createBranchLessons({slice, api, cache, getBookVersions});
+  let loadPromise = null;
   let indexJson = null;
   let pendingIndexRequest = null;
   let lastRequestId = 0;
@@ -56,11 +59,17 @@ export function createCatalogController({store, storage, api}) {
     return true;
   }
 
-  async function load() {
-    const index = await cache.read(INDEX_KEY);
-    if (index?.catalog?.books && index.schedules) {
+  async function readIndex() {
+    const index = await cache.read(INDEX_KEY, isIndex);
+    if (index) {
       setIndex(index);
     }
+  }
+
+  /** Idempotent, so that a later controller's `load` can wait for it. */
+  function load() {
+    loadPromise ??= readIndex();
+    return loadPromise;
   }
 
   async function requestIndex(requestId) {
@@ -121,10 +130,18 @@ export function createCatalogController({store, storage, api}) {
     return results.every((result) => result.status === 'fulfilled');
   }
 
+  /** Discards the catalog in memory, then refreshes it. Never rejects. */
+  function reload() {
+    indexJson = null;
+    lessons.clear();
+    slice.set({...INITIAL_STATE, refreshCount: slice.get().refreshCount});
+    return refresh();
+  }
+
   /** Returns the book's branches without their leaves. */
-  async function loadOutline(bookKey) {
+  async function loadOutline(bookKey, options) {
     await waitForIndex();
-    return trees.loadOutline(bookKey);
+    return trees.loadOutline(bookKey, options);
   }
 
   async function loadBook(bookKey) {
@@ -151,30 +168,31 @@ export function createCatalogController({store, storage, api}) {
   }
 
   /** Loads the branches that contain `seqs`, and returns their units without those that do not exist. */
-  async function getUnitsBySeqs(bookKey, seqs) {
-    await loadOutline(bookKey);
+  async function getUnitsBySeqs(bookKey, seqs, options) {
+    await loadOutline(bookKey, options);
     const {getBranch} = getBookTree(slice.get(), bookKey);
     const branches = new Set(seqs.map(getBranch).filter(Boolean));
     await trees.loadBranches(
       bookKey,
       [...branches].map((branch) => branch.key),
+      options,
     );
     return seqs.map(getBookTree(slice.get(), bookKey).getUnit).filter(Boolean);
   }
 
   /** Returns null when the catalog has no such unit. */
-  async function getUnit(unitKey) {
+  async function getUnit(unitKey, options) {
     await waitForIndex();
     const bookKey = getBookKey(unitKey);
     if (!selectBook(store.getState(), bookKey)) {
       return null;
     }
-    const outline = await trees.loadOutline(bookKey);
+    const outline = await trees.loadOutline(bookKey, options);
     const branch = outline.find(({key}) => key === getParentKey(unitKey));
     if (!branch) {
       return null;
     }
-    await trees.loadBranches(bookKey, [branch.key]);
+    await trees.loadBranches(bookKey, [branch.key], options);
     return selectUnit(store.getState(), unitKey);
   }
 
@@ -225,6 +243,7 @@ export function createCatalogController({store, storage, api}) {
     start,
     stop,
     refresh,
+    reload,
     loadOutline,
     loadBook,
     loadAllBooks,

@@ -1,7 +1,23 @@
 import {deduplicateCalls} from './cache';
+import {isLeaves, isVersionedOutline} from './shapes';
 
 const getOutlineKey = (bookKey) => `outline/${bookKey}`;
 const getLeavesKey = (branchKey) => `leaves/${branchKey}`;
+
+/** Returns a Map from each branch's key to the number of its direct leaves. */
+function countDirectLeaves(outline) {
+  const counts = new Map();
+  for (const branch of outline) {
+    counts.set(branch.key, branch.leaf_count);
+    if (counts.has(branch.parent_key)) {
+      counts.set(
+        branch.parent_key,
+        counts.get(branch.parent_key) - branch.leaf_count,
+      );
+    }
+  }
+  return counts;
+}
 
 /**
  * Loads unit trees into `outlines` and `leavesByBranchKey`. A tree is fetched whole and stored per branch,
@@ -47,6 +63,13 @@ export function createUnitTrees({slice, api, cache, getBookVersions}) {
     return fetchVersion(bookKey, getBookVersions(bookKey).units);
   }
 
+  async function handleCacheMiss(bookKey, {isCacheOnly = false} = {}) {
+    if (isCacheOnly) {
+      throw new Error(`The tree of book "${bookKey}" is not cached`);
+    }
+    await fetchTree(bookKey);
+  }
+
   /** Fetches a loaded tree again if the index names another version. */
   async function revalidate(bookKey) {
     if (versionByBookKey.get(bookKey) !== getBookVersions(bookKey).units) {
@@ -55,8 +78,8 @@ export function createUnitTrees({slice, api, cache, getBookVersions}) {
   }
 
   const readOutline = deduplicateCalls(async (bookKey) => {
-    const cached = await cache.read(getOutlineKey(bookKey));
-    if (cached?.outline && !slice.get().outlines[bookKey]) {
+    const cached = await cache.read(getOutlineKey(bookKey), isVersionedOutline);
+    if (cached && !slice.get().outlines[bookKey]) {
       versionByBookKey.set(bookKey, cached.version);
       slice.set({
         outlines: {...slice.get().outlines, [bookKey]: cached.outline},
@@ -64,28 +87,32 @@ export function createUnitTrees({slice, api, cache, getBookVersions}) {
     }
   });
 
-  async function loadOutline(bookKey) {
+  async function loadOutline(bookKey, options) {
     if (!slice.get().outlines[bookKey]) {
       await readOutline(bookKey);
     }
     if (!slice.get().outlines[bookKey]) {
-      await fetchTree(bookKey);
+      await handleCacheMiss(bookKey, options);
     }
     return slice.get().outlines[bookKey];
   }
 
   /** Loads the leaves of `branchKeys`, which must be in the book's loaded outline. */
-  async function loadBranches(bookKey, branchKeys) {
+  async function loadBranches(bookKey, branchKeys, options) {
     const getMissingKeys = () =>
       branchKeys.filter((key) => !slice.get().leavesByBranchKey[key]);
     const missingKeys = getMissingKeys();
     if (missingKeys.length === 0) {
       return;
     }
-    const cachedLeaves = await cache.readMany(missingKeys.map(getLeavesKey));
+    const leafCounts = countDirectLeaves(slice.get().outlines[bookKey]);
+    const cachedLeaves = await cache.readMany(
+      missingKeys.map(getLeavesKey),
+      isLeaves,
+    );
     const entries = missingKeys
       .map((key, index) => [key, cachedLeaves[index]])
-      .filter(([, leaves]) => Array.isArray(leaves));
+      .filter(([key, leaves]) => leaves?.length === leafCounts.get(key));
     if (entries.length > 0) {
       // Leaves that were fetched during the read are newer, so they take precedence.
       slice.set({
@@ -96,7 +123,7 @@ export function createUnitTrees({slice, api, cache, getBookVersions}) {
       });
     }
     if (getMissingKeys().length > 0) {
-      await fetchTree(bookKey);
+      await handleCacheMiss(bookKey, options);
     }
   }
 

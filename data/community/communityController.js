@@ -3,13 +3,14 @@ import {normalizeInput} from '../../logic/textInput';
 import {createCachedList} from '../api/createCachedList';
 import {createSlice} from '../store/createSlice';
 import {NEARBY_AREA} from './selectors';
+import {isClass, isGroupLink, isMembership, isPreferences} from './shapes';
 
 const STORAGE_KEY = 'community/preferences';
-const PATHS_BY_LIST_NAME = {
-  classes: '/classes',
-  memberships: '/memberships',
-  groupLinks: '/group-links',
-};
+const LISTS = [
+  {name: 'classes', path: '/classes', isItem: isClass},
+  {name: 'memberships', path: '/memberships', isItem: isMembership},
+  {name: 'groupLinks', path: '/group-links', isItem: isGroupLink},
+];
 
 /**
  * `area` is `{kind: 'nearby' | 'all'}`, `{kind: 'city', city}`, or null until it
@@ -29,8 +30,8 @@ export function createCommunityController({
     isLocating: false,
     requestedMembershipIds: [],
   });
-  const lists = Object.entries(PATHS_BY_LIST_NAME).map(([name, path]) =>
-    createCachedList({api, storage, slice, name, path}),
+  const lists = LISTS.map((list) =>
+    createCachedList({api, storage, slice, ...list}),
   );
   let hasOpened = false;
   let unsubscribe = null;
@@ -50,6 +51,12 @@ export function createCommunityController({
     if (hasOpened) {
       await Promise.all(lists.map((list) => list.refresh()));
     }
+  }
+
+  /** Discards the lists in memory, then refreshes them. */
+  function reload() {
+    lists.forEach((list) => list.clear());
+    return refresh();
   }
 
   function openLists() {
@@ -94,7 +101,7 @@ export function createCommunityController({
   }
 
   async function load() {
-    slice.set(await storage.read(STORAGE_KEY));
+    slice.set(await storage.read(STORAGE_KEY, isPreferences).catch(() => null));
   }
 
   function start() {
@@ -109,6 +116,7 @@ export function createCommunityController({
     start,
     stop: () => unsubscribe?.(),
     refresh,
+    reload,
     openLists,
     locateDevice,
     setArea,

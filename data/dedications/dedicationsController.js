@@ -1,6 +1,7 @@
 import {shallow} from 'zustand/shallow';
 
 import {createCachedList} from '../api/createCachedList';
+import {isDedication} from '../donations/shapes';
 import {createSlice} from '../store/createSlice';
 
 function selectRefreshTriggers({settings, device, donations}) {
@@ -21,6 +22,7 @@ export function createDedicationsController({store, storage, api}) {
     slice: createSlice(store, 'dedications', {}),
     name: 'dedications',
     path: '/dedications',
+    isItem: isDedication,
   });
   let unsubscribe = null;
 
@@ -28,6 +30,12 @@ export function createDedicationsController({store, storage, api}) {
     if (store.getState().settings.showDedications) {
       await list.refresh();
     }
+  }
+
+  /** Discards the list in memory, then refreshes it. */
+  function reload() {
+    list.clear();
+    return refresh();
   }
 
   function start() {
@@ -38,5 +46,5 @@ export function createDedicationsController({store, storage, api}) {
     );
   }
 
-  return {start, stop: () => unsubscribe?.(), refresh};
+  return {start, stop: () => unsubscribe?.(), refresh, reload};
 }

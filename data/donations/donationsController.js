@@ -7,6 +7,7 @@ import {
 } from '../../logic/donation';
 import {getTranslation} from '../../logic/localization/localization';
 import {createSlice} from '../store/createSlice';
+import {isUnconfirmedDonation} from './shapes';
 import {createStatusPoller} from './statusPoller';
 
 const STORAGE_KEY = 'donations/unconfirmed';
@@ -184,7 +185,9 @@ export function createDonationsController({
   }
 
   async function load() {
-    const donation = await storage.read(STORAGE_KEY);
+    const donation = await storage
+      .read(STORAGE_KEY, isUnconfirmedDonation)
+      .catch(() => null);
     if (donation && clock.now() - donation.createdAtMs < RETENTION_MS) {
       slice.set({donation});
     } else if (donation) {

@@ -1,7 +1,14 @@
+import {arrayOf, isPositive, objectOf} from '../storage/shapes';
+
 const STORAGE_KEY = 'playback/documentViews';
 const MAX_VIEW_COUNT = 200;
 const WRITE_DELAY_MS = 1000;
 const DEFAULT_VIEW = {page: 1, scale: 1};
+
+const isView = objectOf({page: isPositive, scale: isPositive});
+const isViewEntries = arrayOf(
+  (entry) => Array.isArray(entry) && isView(entry[1]),
+);
 
 /**
  * Remembers the page and zoom of the most recently read PDFs. They stay out of
@@ -13,8 +20,10 @@ export function createDocumentViews(storage) {
   let writeTimer = null;
 
   async function readViews() {
-    const storedViews = await storage.read(STORAGE_KEY).catch(() => null);
-    viewByLessonId = new Map(Array.isArray(storedViews) ? storedViews : []);
+    const storedViews = await storage
+      .read(STORAGE_KEY, isViewEntries)
+      .catch(() => null);
+    viewByLessonId = new Map(storedViews);
   }
 
   function writeViews() {

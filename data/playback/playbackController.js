@@ -1,5 +1,7 @@
 import {isAtEnd} from '../../logic/listening';
 import {getTranslation} from '../../logic/localization/localization';
+import {isLesson, isUnit} from '../catalog/shapes';
+import {objectOf} from '../storage/shapes';
 import {createSlice} from '../store/createSlice';
 import {createDocumentViews} from './documentViews';
 import {createContentLoader} from './lessonContent';
@@ -13,6 +15,7 @@ import {createSleepTimer} from './sleepTimer';
 import {createTransport} from './transport';
 
 const CURRENT_LESSON_KEY = 'playback/current';
+const isCurrentLesson = objectOf({unit: isUnit, lesson: isLesson});
 
 const EMPTY_STATE = {
   unit: null,
@@ -63,11 +66,11 @@ export function createPlaybackController(dependencies) {
 
   async function restoreCurrentLesson() {
     const [stored] = await Promise.all([
-      storage.read(CURRENT_LESSON_KEY).catch(() => null),
+      storage.read(CURRENT_LESSON_KEY, isCurrentLesson).catch(() => null),
       records.waitUntilLoaded(),
     ]);
     const {progressEntries} = store.getState().records;
-    const entry = progressEntries.get(stored?.lesson?.id);
+    const entry = progressEntries.get(stored?.lesson.id);
     if (
       entry &&
       !slice.get().lesson &&

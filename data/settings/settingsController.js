@@ -1,4 +1,13 @@
 import {getTranslation} from '../../logic/localization/localization';
+import {PLAYBACK_RATES} from '../../logic/listening';
+import {
+  isBoolean,
+  isObject,
+  isPositive,
+  isTime,
+  nullable,
+  oneOf,
+} from '../storage/shapes';
 import {createSlice} from '../store/createSlice';
 
 const STORAGE_KEY = 'settings';
@@ -17,11 +26,30 @@ export const DEFAULT_SETTINGS = {
   playbackRate: 1,
 };
 
+const PREDICATES_BY_NAME = {
+  theme: oneOf('automatic', 'light', 'dark'),
+  region: oneOf('israel', 'diaspora'),
+  isRegionOfferAnswered: isBoolean,
+  reminderTime: nullable(isTime),
+  isReminderSilentOnHolyDays: isBoolean,
+  showDedications: isBoolean,
+  autoDownload: isBoolean,
+  wifiOnly: isBoolean,
+  storageLimitBytes: isPositive,
+  autoPlayNext: isBoolean,
+  playbackRate: oneOf(...PLAYBACK_RATES),
+};
+
 export function createSettingsController({store, storage, snackbar}) {
   const slice = createSlice(store, 'settings', DEFAULT_SETTINGS);
 
+  /** A setting that is missing or corrupt keeps its default. */
   async function load() {
-    slice.set(await storage.read(STORAGE_KEY));
+    const stored = await storage.read(STORAGE_KEY, isObject);
+    const validEntries = Object.entries(stored ?? {}).filter(([name, value]) =>
+      PREDICATES_BY_NAME[name]?.(value),
+    );
+    slice.set(Object.fromEntries(validEntries));
   }
 
   async function update(changes) {

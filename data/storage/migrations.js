@@ -1,5 +1,10 @@
+import {isCount} from './shapes';
+
 const FORMAT_VERSION_KEY = 'formatVersion';
 const FIRST_FORMAT_VERSION = 1;
+
+const isFormatVersion = (value) =>
+  isCount(value) && value >= FIRST_FORMAT_VERSION;
 
 /**
  * Ordered upgrades of the stored data: entry 0 converts format 1 to format 2.
@@ -8,7 +13,7 @@ const FIRST_FORMAT_VERSION = 1;
 const STORAGE_MIGRATIONS = [];
 
 export async function migrateStorage(storage, migrations = STORAGE_MIGRATIONS) {
-  const storedVersion = await storage.read(FORMAT_VERSION_KEY);
+  const storedVersion = await storage.read(FORMAT_VERSION_KEY, isFormatVersion);
   let version = storedVersion ?? FIRST_FORMAT_VERSION;
   for (const migrate of migrations.slice(version - FIRST_FORMAT_VERSION)) {
     await migrate(storage);

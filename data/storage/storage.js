@@ -4,6 +4,9 @@
 export const MAX_VALUE_BYTES = 512 * 1024;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
+/** The prefix of every value that can be fetched again. */
+export const CACHE_KEY_PREFIX = 'cache/';
+
 function isOverSizeLimit(text) {
   return (
     text.length * MAX_BYTES_PER_CODE_UNIT > MAX_VALUE_BYTES &&
@@ -19,23 +22,29 @@ function serializeValue(key, value) {
   return text;
 }
 
-function parseValue(text) {
+function parseValue(text, isValid) {
   try {
-    return JSON.parse(text);
+    const value = JSON.parse(text);
+    return isValid(value) ? value : null;
   } catch {
     return null;
   }
 }
 
-/** JSON values on the key-value service. A missing or corrupt value reads as null. */
+/**
+ * JSON values on the key-value service. A value reads as null when it is missing,
+ * is not JSON, or fails the reader's `isValid` predicate (see shapes.js).
+ */
 export function createStorage(keyValueStorage) {
   async function readTexts(keys) {
     return keys.length > 0 ? keyValueStorage.getMany(keys) : {};
   }
 
-  async function readMany(keys) {
+  async function readMany(keys, isValid = () => true) {
     const texts = await readTexts(keys);
-    return Object.fromEntries(keys.map((key) => [key, parseValue(texts[key])]));
+    return Object.fromEntries(
+      keys.map((key) => [key, parseValue(texts[key], isValid)]),
+    );
   }
 
   /** Writes all values in one transaction. */
@@ -61,7 +70,7 @@ export function createStorage(keyValueStorage) {
   }
 
   return {
-    read: async (key) => (await readMany([key]))[key],
+    read: async (key, isValid) => (await readMany([key], isValid))[key],
     readMany,
     readText: async (key) => (await readTexts([key]))[key] ?? null,
     write: (key, value) => writeMany({[key]: value}),

@@ -5,8 +5,8 @@ import {getSelfPacedDaySeqs} from '../../logic/selfPacedTrack';
 import {selectScheduleDate} from '../device/selectors';
 import {selectTracks} from './selectors';
 
-/** Loads the catalog branches that the track rules read, and no others. */
-export function createTrackLoader({store, catalog}) {
+/** Loads the catalog branches that the track rules read, and no others. `options` go to the catalog. */
+export function createTrackLoader({store, catalog}, options) {
   /** Returns null when the follow is not active. Read it again after each await: its tree is a snapshot. */
   function getTrack(followId) {
     return (
@@ -17,17 +17,17 @@ export function createTrackLoader({store, catalog}) {
   }
 
   async function loadSeqs(follow, getSeqs) {
-    await catalog.loadOutline(follow.book_key);
+    await catalog.loadOutline(follow.book_key, options);
     const track = getTrack(follow.id);
     if (track) {
-      await catalog.getUnitsBySeqs(follow.book_key, getSeqs(track));
+      await catalog.getUnitsBySeqs(follow.book_key, getSeqs(track), options);
     }
   }
 
   async function loadTrackDay({follow, schedule}, date) {
     if (schedule) {
       await loadSeqs(follow, (track) => getScheduledDaySeqs(track, date));
-    } else if (await catalog.getUnit(follow.start_unit_key)) {
+    } else if (await catalog.getUnit(follow.start_unit_key, options)) {
       await loadSeqs(follow, (track) =>
         getSelfPacedDaySeqs({...track, follow}, date, track.today),
       );

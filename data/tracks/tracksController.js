@@ -2,7 +2,9 @@ import {
   getNextSiyum as computeNextSiyum,
   getTrackDay,
 } from '../../logic/tracks';
+import {isEdition} from '../catalog/shapes';
 import {selectScheduleDate} from '../device/selectors';
+import {dictionaryOf} from '../storage/shapes';
 import {createSlice} from '../store/createSlice';
 import {createFollowActions} from './followActions';
 import {
@@ -117,9 +119,18 @@ export function createTracksController({
     await catalog.cacheAllBooks();
   }
 
+  /** Reads today's cached units too, so that the first render has its cards. */
   async function load() {
-    const editionByBookKey = await storage.read(EDITIONS_KEY).catch(() => null);
+    const [editionByBookKey] = await Promise.all([
+      storage.read(EDITIONS_KEY, dictionaryOf(isEdition)).catch(() => null),
+      records.load(),
+      catalog.load(),
+    ]);
     slice.set({editionByBookKey: editionByBookKey ?? {}});
+    // After a cache miss, `start` fetches the tree.
+    await createTrackLoader({store, catalog}, {isCacheOnly: true})
+      .loadDay(0)
+      .catch(() => {});
   }
 
   function start() {

@@ -18,6 +18,7 @@ test('a list above the storage value limit is cached whole', async () => {
   const core = await createTestCore();
   const memberships = Array.from({length: 500}, (_, index) => ({
     id: String(index),
+    title_he: 'חבורה',
     description_he: 'א'.repeat(1000),
   }));
   core.services.server.on('GET /memberships', () => memberships);

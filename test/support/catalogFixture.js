@@ -86,8 +86,8 @@ function createBookRows(book, branches) {
     unit_singular_he: labels.singular_he,
     unit_plural_he: labels.plural_he,
     sponsor_text: null,
-    units_version: 1,
-    lessons_version: 1,
+    units_version: '1',
+    lessons_version: '1',
   }));
 }
 
@@ -143,7 +143,7 @@ function createFixture() {
       fixture.version += 1;
       fixture.books
         .filter((book) => book.key === bookKey)
-        .forEach((book) => (book[field] += 1));
+        .forEach((book) => (book[field] = String(Number(book[field]) + 1)));
     },
   };
   return fixture;
@@ -156,7 +156,7 @@ export default function serveCatalog(server) {
 
   server.on('GET /catalog', () => {
     const {version, collections, books, achievements} = fixture;
-    return {version, collections, books, achievements};
+    return {version: String(version), collections, books, achievements};
   });
   server.on('GET /schedules', () => fixture.schedules);
   server.on('GET /books/{book_key}/units', ({params}) => {
