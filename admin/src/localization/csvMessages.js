@@ -25,11 +25,12 @@ const MESSAGES_BY_CAUSE = {
   too_deep: 'יש יותר מדי רמות של חטיבות',
 };
 
-function describeValue(cause, value) {
+/** A duplicate of a whole row has no `column`, and its `value` is the earlier row's number. */
+function describeValue({column, cause, value}) {
   if (!value) {
     return '';
   }
-  return cause === 'duplicate_row'
+  return cause === 'duplicate_row' && !column
     ? ` (ראו שורה ${value})`
     : ` (נכתב: ״${value}״)`;
 }
@@ -44,5 +45,5 @@ export function getCsvProblemMessage({row, column, cause, value}) {
     .join(', ');
   const explanation =
     MESSAGES_BY_CAUSE[cause] ?? MESSAGES_BY_CAUSE.invalid_value;
-  return `${location && `${location}: `}${explanation}${describeValue(cause, value)}.`;
+  return `${location && `${location}: `}${explanation}${describeValue({column, cause, value})}.`;
 }
