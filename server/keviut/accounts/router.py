@@ -1,6 +1,6 @@
 from functools import partial
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Response
 
 from keviut.accounts import codes, service, sessions
 from keviut.accounts.dependencies import CurrentAccount
@@ -10,7 +10,13 @@ from keviut.errors import ApiError
 from keviut.live.events import Event, publish_event
 from keviut.rate_limits import ClientAddress
 
-router = APIRouter(tags=["accounts"])
+
+async def forbid_caching(response: Response) -> None:
+    """Keep tokens out of HTTP caches, such as the one that iOS writes to disk."""
+    response.headers["Cache-Control"] = "no-store"
+
+
+router = APIRouter(tags=["accounts"], dependencies=[Depends(forbid_caching)])
 
 
 @router.post("/auth/code", status_code=204)

@@ -30,6 +30,12 @@ async def test_renewed_token_outlives_the_first(client, learner_headers):
         assert await get_error_code(client, renewed_headers) is None
 
 
+async def test_response_with_a_token_is_not_cacheable(client, learner_headers):
+    response = await client.post("/auth/renew", headers=learner_headers)
+
+    assert response.headers["cache-control"] == "no-store"
+
+
 async def test_sign_out_revokes_every_token_of_the_session(client, learner_headers):
     renewed_headers = await renew_headers(client, learner_headers)
 
