@@ -12,7 +12,10 @@ async function renderApiFiles() {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'keviut-api-'));
   const documentPath = path.join(directory, 'openapi.json');
   try {
-    runCommand(['server/.venv/bin/keviut', 'export-openapi', documentPath]);
+    runCommand([
+      ...['poetry', '-C', 'server', 'run'],
+      ...['keviut', 'export-openapi', documentPath],
+    ]);
     const types = runCommand([
       'node_modules/.bin/openapi-typescript',
       documentPath,
