@@ -8,7 +8,7 @@ test('settings survive a restart', async ({app, page}) => {
   await page.getByTestId('settings.theme.dark').click();
   await page.getByTestId('settings.wifiOnly').click();
   await page.getByTestId('settings.storageLimit').click();
-  await page.getByTestId('settings.storageLimit.5000000000').click();
+  await page.getByTestId('settings.storageLimitSheet.5000000000').click();
   await expect
     .poll(() => app.run(({core}) => core.storage.read('settings')))
     .toMatchObject({storageLimitBytes: 5e9});

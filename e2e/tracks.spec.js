@@ -15,7 +15,7 @@ test('a learner who is five days behind catches up', async ({app, page}) => {
 
   await page.getByTestId('today.backlog.playOldest').click();
   await expect(page.getByTestId('today.backlog.row').first()).toContainText(
-    'מתנגן עכשיו',
+    'מושמע עכשיו',
   );
   await expect
     .poll(() =>

@@ -36,7 +36,8 @@ function getStatusText({status, errorCode, remainingMinutes}) {
     return getTranslation(`lesson.miniPlayer.${status}`);
   }
   return getTranslation('lesson.miniPlayer.remaining', {
-    count: Math.max(remainingMinutes, 1),
+    // One hour takes the singular verb, like one minute.
+    count: remainingMinutes === 60 ? 1 : Math.max(remainingMinutes, 1),
     duration: formatDuration(remainingMinutes * 60),
   });
 }

@@ -55,7 +55,6 @@ function OpenFollowSheet({bookKey, startUnitKey, onClose}) {
                 <ScheduleRow
                   testID={`follow.schedule.${schedule.key}`}
                   schedule={schedule}
-                  hasDescription
                   onChange={onClose}
                 />
                 <Divider />

@@ -98,12 +98,12 @@ const createStyles = (colors) =>
     body: {flexShrink: 1, paddingBottom: spacing.md},
     titleRow: {
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       paddingStart: spacing.lg,
       paddingEnd: spacing.xs,
       paddingBottom: spacing.sm,
     },
-    titles: {flex: 1},
+    titles: {flex: 1, gap: 2, paddingTop: spacing.sm},
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.lg,

@@ -9,13 +9,7 @@ import Chip from '../buttons/Chip';
 import ListRow from '../layout/ListRow';
 
 /** A schedule with today's unit and a button that follows or unfollows it. `onChange` runs after either. */
-export default function ScheduleRow({
-  schedule,
-  hasDescription = false,
-  onChange,
-  style,
-  testID,
-}) {
+export default function ScheduleRow({schedule, onChange, style, testID}) {
   const {tracks, snackbar} = useCore();
   const followId = getScheduleFollowId(schedule.key);
   const isFollowed = useStore(
@@ -27,7 +21,7 @@ export default function ScheduleRow({
   const name = schedule.name_he;
 
   useEffect(() => {
-    // Without the unit, the row shows the description.
+    // Without the unit, the row shows only the description.
     tracks.loadScheduleUnit(schedule).catch(() => {});
   }, [tracks, schedule, today, refreshCount]);
 
@@ -41,14 +35,12 @@ export default function ScheduleRow({
     onChange?.();
   }
 
-  const subtitle = hasDescription
-    ? [
-        schedule.description_he,
-        unit && getTranslation('tracks.follow.todayUnit', {unit: unit.title}),
-      ]
-        .filter(Boolean)
-        .join('\n')
-    : (unit?.title ?? schedule.description_he);
+  const subtitle = [
+    schedule.description_he,
+    unit && getTranslation('tracks.follow.todayUnit', {unit: unit.title}),
+  ]
+    .filter(Boolean)
+    .join('\n');
   const action = isFollowed ? 'leave' : 'join';
 
   return (

@@ -72,6 +72,7 @@ export default function CommunityList({
             <Notice
               icon="cloud-off-outline"
               message={getTranslation('community.cachedNote')}
+              style={styles.notice}
             />
           )}
           {header}
@@ -113,10 +114,10 @@ const styles = StyleSheet.create({
   placeholder: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
   content: {paddingBottom: spacing.md},
   header: {
-    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  notice: {marginVertical: spacing.xs},
   item: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,

@@ -1,5 +1,4 @@
 import Button from '../../components/buttons/Button';
-import Chip from '../../components/buttons/Chip';
 import Page from '../../components/layout/Page';
 import Notice from '../../components/Notice';
 import StateView from '../../components/StateView';
@@ -16,14 +15,13 @@ export default function DonatePage() {
       {page.hasPendingDonation && (
         <Notice
           icon="timer-sand"
-          message={getTranslation('donate.pendingNote')}>
-          <Chip
-            testID="donate.pending"
-            variant="text"
-            label={getTranslation('donate.pendingAction')}
-            onPress={page.openResult}
-          />
-        </Notice>
+          message={getTranslation('donate.pendingNote')}
+          action={{
+            testID: 'donate.pending',
+            label: getTranslation('donate.pendingAction'),
+            onPress: page.openResult,
+          }}
+        />
       )}
       {!page.isOnline && (
         <Notice

@@ -1,12 +1,15 @@
+import {StyleSheet} from 'react-native';
+
 import {createValidator} from '../../components/inputs/createValidator';
 import FormTextField from '../../components/inputs/FormTextField';
-import SectionTitle from '../../components/layout/SectionTitle';
+import {NameText} from '../../components/text/Text';
 import {
   getIdNumberError,
   getReceiptEmailError,
   getReceiptNameError,
 } from '../../logic/donation';
 import {getTranslation} from '../../logic/localization/localization';
+import {spacing} from '../../styles/tokens';
 
 export default function ReceiptFields({control, setFocus}) {
   function getFieldProps(name, getErrorCode) {
@@ -22,7 +25,9 @@ export default function ReceiptFields({control, setFocus}) {
 
   return (
     <>
-      <SectionTitle>{getTranslation('donate.receiptTitle')}</SectionTitle>
+      <NameText role="heading" style={styles.title}>
+        {getTranslation('donate.receiptTitle')}
+      </NameText>
       <FormTextField
         {...getFieldProps('receiptName', getReceiptNameError)}
         autoComplete="name"
@@ -49,3 +54,7 @@ export default function ReceiptFields({control, setFocus}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {marginTop: spacing.md, marginBottom: -spacing.xs},
+});

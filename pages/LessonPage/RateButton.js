@@ -1,11 +1,11 @@
 import {useState} from 'react';
 
 import Chip from '../../components/buttons/Chip';
+import OptionSheet from '../../components/popups/OptionSheet';
 import {useCore, useStore} from '../../data/store/context';
 import {isolateLeftToRight} from '../../logic/format';
 import {PLAYBACK_RATES} from '../../logic/listening';
 import {getTranslation} from '../../logic/localization/localization';
-import OptionSheet from './OptionSheet';
 
 function formatOption(rate) {
   const text = isolateLeftToRight(`${rate}×`);

@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 
 import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/Icon';
+import OptionSheet from '../../components/popups/OptionSheet';
 import {Caption} from '../../components/text/Text';
 import {useCore, useStore} from '../../data/store/context';
 import {formatDuration} from '../../logic/format';
 import {SLEEP_TIMER_MINUTES} from '../../logic/listening';
 import {getTranslation} from '../../logic/localization/localization';
 import {MIN_TOUCH_SIZE} from '../../styles/tokens';
-import OptionSheet from './OptionSheet';
 
 function selectOptionKey({playback: {sleepTimer}}) {
   return sleepTimer ? (sleepTimer.minutes ?? 'endOfLesson') : 'off';

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 
-import Icon from '../../components/Icon';
 import ListRow from '../../components/layout/ListRow';
-import Sheet from '../../components/popups/Sheet';
+import OptionSheet from '../../components/popups/OptionSheet';
 import {BodyText} from '../../components/text/Text';
 import {formatBytes} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
@@ -14,11 +13,6 @@ export default function StorageLimitRow({limitBytes, onChange}) {
   const title = getTranslation('settings.storageLimit');
   const size = formatBytes(limitBytes);
 
-  function selectLimit(optionBytes) {
-    onChange(optionBytes);
-    setSheetVisible(false);
-  }
-
   return (
     <>
       <ListRow
@@ -29,33 +23,19 @@ export default function StorageLimitRow({limitBytes, onChange}) {
         endElement={<BodyText color="textSecondary">{size}</BodyText>}
         onPress={() => setSheetVisible(true)}
       />
-      <Sheet
-        isList
+      <OptionSheet
+        testID="settings.storageLimitSheet"
         isVisible={isSheetVisible}
         title={title}
         subtitle={getTranslation('settings.storageLimitHint')}
-        onClose={() => setSheetVisible(false)}>
-        {LIMIT_OPTIONS_BYTES.map((optionBytes) => {
-          const isSelected = optionBytes === limitBytes;
-          return (
-            <ListRow
-              key={optionBytes}
-              testID={`settings.storageLimit.${optionBytes}`}
-              role="radio"
-              aria-checked={isSelected}
-              title={formatBytes(optionBytes)}
-              hasChevron={false}
-              startElement={
-                <Icon
-                  name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                  color={isSelected ? 'primary' : 'textSecondary'}
-                />
-              }
-              onPress={() => selectLimit(optionBytes)}
-            />
-          );
-        })}
-      </Sheet>
+        onClose={() => setSheetVisible(false)}
+        options={LIMIT_OPTIONS_BYTES.map((optionBytes) => ({
+          key: optionBytes,
+          title: formatBytes(optionBytes),
+          isSelected: optionBytes === limitBytes,
+          onSelect: () => onChange(optionBytes),
+        }))}
+      />
     </>
   );
 }

@@ -35,6 +35,8 @@ const TEXT_PAIRS = [
   ...Object.values(BUTTON_VARIANTS)
     .filter((variant) => variant.background)
     .map((variant) => [variant.foreground, variant.background]),
+  ['error', 'errorContainer'],
+  ['primary', 'errorContainer'],
   ['onPrimaryContainerSecondary', 'primaryContainer'],
   ['accentBright', 'primaryContainer'],
   ['onInverseSurface', 'inverseSurface'],

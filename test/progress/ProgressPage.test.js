@@ -76,7 +76,7 @@ test('a followed track shows its next siyum', async () => {
   await renderApp(core, 'Progress');
 
   expect(
-    screen.getByText('סיום תמורה בעוד 13 ימים, ט״ו בשבט'),
+    screen.getByText('סיום תמורה בעוד 13 ימים · ט״ו בשבט'),
   ).toBeOnTheScreen();
 });
 

@@ -32,7 +32,7 @@ test('a storage limit is chosen from a sheet', async () => {
   const {core} = await renderSettings();
 
   await press('settings.storageLimit');
-  await press('settings.storageLimit.5000000000');
+  await press('settings.storageLimitSheet.5000000000');
 
   expect(core.store.getState().settings.storageLimitBytes).toBe(5e9);
 });

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 
-import Icon from '../../components/Icon';
-import ListRow from '../../components/layout/ListRow';
-import Sheet from '../../components/popups/Sheet';
+import Icon from '../Icon';
+import ListRow from '../layout/ListRow';
+import Sheet from './Sheet';
 
 /** A sheet of exclusive `options`: `{key, title, label?, isSelected, onSelect}`. */
 export default function OptionSheet({options, testID, ...sheetProps}) {
