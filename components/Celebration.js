@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import IconButton from './buttons/IconButton';
 import Medal from './Medal';
 import {BodyText, Heading} from './text/Text';
 import {useThemedStyles} from './theme';
+import {useAnnouncement} from './useAnnouncement';
 import {useShareText} from './useShareText';
 
 const DISPLAY_DURATION_MS = 8000;
@@ -40,14 +41,14 @@ function CelebrationCard({milestones}) {
   const [{title, shareContent}] = texts;
   const message = texts.map((text) => text.message).join('\n');
 
+  useAnnouncement(`${title} ${message}`);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
     const timer = setTimeout(
       achievements.dismissCelebration,
       DISPLAY_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [achievements, title, message]);
+  }, [achievements, milestones]);
 
   function share() {
     achievements.dismissCelebration();

@@ -72,7 +72,12 @@ export function createAchievementsController({
       .catch(() => {});
   }
 
-  function start() {
+  function clearLearnerData() {
+previousCompletions = null;
+storage.remove([CELEBRATED_IDS_KEY]).catch(console.warn);
+}
+
+function start() {
     unsubscribeFunctions = [
       store.subscribe(
         (state) => state.records.completions,
@@ -87,6 +92,6 @@ export function createAchievementsController({
   return {
     start,
     stop: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
-    dismissCelebration: () => slice.set({celebration: null}),
+    clearLearnerData, dismissCelebration: () => slice.set({celebration: null}),
   };
 }

@@ -11,6 +11,9 @@ test('library and search', async ({app, page}) => {
   await app.openPage('Library');
   await captureScreenshots(page, 'library/books');
 
+  await page.getByTestId('library.book.tanya').scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'library/shelf');
+
   await page.getByTestId('library.guide').click();
   await captureScreenshots(page, 'library/guide');
   await page.getByTestId('sheet.close').click();
@@ -30,6 +33,8 @@ test('library and book without data', async ({app, page}) => {
   await app.launch({waitForCatalog: false});
   await app.openPage('Library');
   await captureScreenshots(page, 'library/loading');
+  await app.openPage('Progress');
+  await captureScreenshots(page, 'progress/loading');
 
   await page.route('**/api/catalog', (route) => route.abort());
   await app.restart();
@@ -54,6 +59,20 @@ test('library and book without data', async ({app, page}) => {
   await page.route(UNITS_REQUEST, () => {});
   await page.getByTestId('book.error').getByRole('button').click();
   await captureScreenshots(page, 'book/loading');
+});
+
+test('an empty catalog', async ({app, page}) => {
+  await page.route('**/api/catalog', async (route) => {
+    const catalog = await (await route.fetch()).json();
+    await route.fulfill({json: {...catalog, books: []}});
+  });
+  await app.launch();
+  await app.openPage('Library');
+  await captureScreenshots(page, 'library/empty');
+
+  await app.openPage('Book', {bookKey: 'bavli'});
+  await expect(page.getByTestId('book.missing')).toBeVisible();
+  await captureScreenshots(page, 'book/not-found');
 });
 
 test('a followed book and its sheets', async ({app, page}) => {
@@ -102,4 +121,7 @@ test('the other shapes of book', async ({app, page}) => {
     await expect(page.getByTestId('book.list')).toBeVisible();
     await captureScreenshots(page, `book/${params.bookKey}`);
   }
+  await page.getByTestId('book.list').hover();
+  await page.mouse.wheel(0, 10000);
+  await captureScreenshots(page, 'book/legend');
 });

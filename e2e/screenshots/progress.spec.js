@@ -49,7 +49,7 @@ test('a year of study', async ({app, page}) => {
 
 test('a large history', async ({app, page}) => {
   await app.launch();
-  await saveStudyHistory(app, {dayCount: 3000, lessonsPerDay: 3});
+  await saveStudyHistory(app, {dayCount: 3030, lessonsPerDay: 3});
   await app.openPage('Progress');
   await captureScreenshots(page, 'progress/large-history');
 });

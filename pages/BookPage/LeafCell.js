@@ -15,8 +15,8 @@ export const LEAF_STATE_NAMES = [
 
 const BADGE_SIZE = 11;
 const CELL_RADIUS = 10;
-// The longest numerals, such as תתרפה, need a smaller font to fit a cell.
-const LONG_NUMERAL_LENGTH = 5;
+// A long numeral or a range, such as תתרפה or תקלא–תקלב, needs a smaller font.
+const LONG_NUMERAL = /^\S{5,}$/;
 
 function getTextColor({isCompleted, isToday, isSelected}) {
   if (isSelected) {
@@ -49,9 +49,7 @@ export default function LeafCell({text, ...leafState}) {
       <NameText
         color={color}
         isCentered
-        style={
-          text.length === LONG_NUMERAL_LENGTH ? styles.smallText : styles.text
-        }>
+        style={LONG_NUMERAL.test(text) ? styles.smallText : styles.text}>
         {text}
       </NameText>
       {(isCompleted || isPartial) && (

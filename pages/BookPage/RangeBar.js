@@ -4,6 +4,7 @@ import Button from '../../components/buttons/Button';
 import IconButton from '../../components/buttons/IconButton';
 import Card from '../../components/layout/Card';
 import {BodyText, Caption} from '../../components/text/Text';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {listUnitKeys} from '../../logic/bookRows';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
@@ -33,11 +34,12 @@ function getRangeTexts({firstSeq, lastSeq}, tree) {
 export default function RangeBar({range, tree}) {
   const {title, subtitle} = getRangeTexts(range, tree);
   const isEmpty = range.firstSeq === null;
+  useAnnouncement(`${title}, ${subtitle}`);
 
   return (
     <Card testID="book.range" style={styles.card}>
       <View style={styles.row}>
-        <View aria-live="polite" style={styles.fill}>
+        <View style={styles.fill}>
           <BodyText weight="bold">{title}</BodyText>
           <Caption>{subtitle}</Caption>
         </View>
