@@ -1,3 +1,4 @@
+import {arrayOf, isString} from '../storage/shapes';
 import {createSlice} from '../store/createSlice';
 import {listReachedMilestones} from './milestones';
 import {selectStartedBookKeys} from './selectors';
@@ -45,7 +46,8 @@ export function createAchievementsController({
     if (reachedMilestones.length === 0) {
       return;
     }
-    const celebratedIds = (await storage.read(CELEBRATED_IDS_KEY)) ?? [];
+    const celebratedIds =
+      (await storage.read(CELEBRATED_IDS_KEY, arrayOf(isString))) ?? [];
     const milestones = reachedMilestones.filter(
       ({id}) => !celebratedIds.includes(id),
     );
@@ -73,11 +75,11 @@ export function createAchievementsController({
   }
 
   function clearLearnerData() {
-previousCompletions = null;
-storage.remove([CELEBRATED_IDS_KEY]).catch(console.warn);
-}
+    previousCompletions = null;
+    storage.remove([CELEBRATED_IDS_KEY]).catch(console.warn);
+  }
 
-function start() {
+  function start() {
     unsubscribeFunctions = [
       store.subscribe(
         (state) => state.records.completions,
@@ -86,12 +88,17 @@ function start() {
         },
       ),
       records.onSave(handleSave),
+      store.subscribe(
+        (state) => state.records.isAnonymous,
+        (isAnonymous) => isAnonymous && clearCelebratedIds(),
+      ),
     ];
   }
 
   return {
     start,
     stop: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
-    clearLearnerData, dismissCelebration: () => slice.set({celebration: null}),
+    clearLearnerData,
+    dismissCelebration: () => slice.set({celebration: null}),
   };
 }

@@ -121,3 +121,15 @@ test('synced completions are celebrated neither on arrival nor with the next mar
 
   expect(await listMilestoneIds(core)).toEqual([]);
 });
+
+test("a milestone is celebrated again after the previous learner's records are removed", async () => {
+  const core = await createTestCore();
+  await core.records.switchToAccount(core.services.createUuid());
+  core.completions.mark(LAST_PAGE);
+  await flushAsyncWork();
+  await core.records.removeOwnerRecords();
+
+  core.completions.mark(LAST_PAGE);
+
+  expect(await listMilestoneIds(core)).toEqual(['achievement:total_1']);
+});
