@@ -56,7 +56,8 @@ const CONTROLLER_FACTORIES = {
 
 /**
  * Builds everything that lives outside React. A controller may have `load()`,
- * which reads what the first render needs from the device, `start()` and `stop()`.
+ * which reads what the first render needs from the device, `start()`, `stop()`, and
+ * `clearLearnerData()`, which discards what the device's next learner must not inherit.
  */
 export function createCore(services) {
   const store = createAppStore();
@@ -68,6 +69,9 @@ export function createCore(services) {
     core[name] = createController(core);
     controllers.push(core[name]);
   }
+  core.records.onAccountLeave(() =>
+    controllers.forEach((controller) => controller.clearLearnerData?.()),
+  );
   let startPromise = null;
 
   async function loadAndStart() {

@@ -1,7 +1,13 @@
+import {isNumber, isString, objectOf} from '../storage/shapes';
 import {createSlice} from '../store/createSlice';
 import {createHistoryFile} from './createHistoryFile';
 
 const PROFILE_KEY = 'account/profile';
+const isProfile = objectOf({
+  userKey: isString,
+  email: isString,
+  tokenIssuedAtMs: isNumber,
+});
 export const TOKEN_RENEWAL_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 
 /**
@@ -16,6 +22,7 @@ export function createAccountController({
   api,
   records,
   downloads,
+  playback,
   sync,
 }) {
   const {clock, keychain} = services;
@@ -41,7 +48,7 @@ export function createAccountController({
   async function restoreSession() {
     const [sessionResult, profileResult] = await Promise.allSettled([
       keychain.readSession(),
-      storage.read(PROFILE_KEY),
+      storage.read(PROFILE_KEY, isProfile),
     ]);
     isKeychainUnreadable = sessionResult.status === 'rejected';
     const session = sessionResult.value;
@@ -118,6 +125,8 @@ export function createAccountController({
    */
   async function signOut({shouldDiscardUnsent = false} = {}) {
     const hasUnsent = () => store.getState().records.unsentCount > 0;
+    // A playing lesson would add an unsent position during the upload.
+    await playback.pause();
     await records.waitUntilLoaded();
     if (!shouldDiscardUnsent && hasUnsent()) {
       await sync.syncNow();

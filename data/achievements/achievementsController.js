@@ -88,10 +88,6 @@ export function createAchievementsController({
         },
       ),
       records.onSave(handleSave),
-      store.subscribe(
-        (state) => state.records.isAnonymous,
-        (isAnonymous) => isAnonymous && clearCelebratedIds(),
-      ),
     ];
   }
 

@@ -115,6 +115,8 @@ export function createCommunityController({
     load,
     start,
     stop: () => unsubscribe?.(),
+    clearLearnerData: () =>
+      updatePreferences({area: null, requestedMembershipIds: []}),
     refresh,
     reload,
     openLists,

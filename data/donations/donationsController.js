@@ -33,7 +33,7 @@ export function createDonationsController({
     isEnabled: true,
     donation: null,
     phase: 'checking',
-    // Incremented when the form's values have been paid for, to clear the form.
+    // Incremented to clear the form.
     formVersion: 0,
   });
   const poller = createStatusPoller({
@@ -62,10 +62,14 @@ export function createDonationsController({
     }
   }
 
+  function clearForm() {
+    draft = null;
+    slice.set({formVersion: slice.get().formVersion + 1});
+  }
+
   function handlePayment() {
     if (draft && shallow(createDonationFields(draft), lastRequest?.fields)) {
-      draft = null;
-      slice.set({formVersion: slice.get().formVersion + 1});
+      clearForm();
     }
     lastRequest = null;
     if (!isResultVisible && submission === null) {
@@ -86,7 +90,7 @@ export function createDonationsController({
     });
     const {donation} = slice.get();
     // A late response must not replace a newer donation or a confirmed status.
-    if (donation.id !== id || !isUnconfirmed(donation)) {
+    if (donation?.id !== id || !isUnconfirmed(donation)) {
       return;
     }
     if (state.status === 'paid') {
@@ -138,7 +142,7 @@ export function createDonationsController({
   async function startPayment(form) {
     if (isUnconfirmed(slice.get().donation)) {
       await checkStatus().catch(ignoreUnknownDonation);
-      if (slice.get().donation.status === 'paid') {
+      if (slice.get().donation?.status === 'paid') {
         return;
       }
     }
@@ -203,6 +207,12 @@ export function createDonationsController({
     );
   }
 
+  function clearLearnerData() {
+    clearForm();
+    lastRequest = null;
+    setDonation(null);
+  }
+
   function stop() {
     unsubscribe?.();
     poller.stop();
@@ -212,6 +222,7 @@ export function createDonationsController({
     load,
     start,
     stop,
+    clearLearnerData,
     submit,
     retry,
     refreshAvailability,

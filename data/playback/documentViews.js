@@ -46,10 +46,17 @@ export function createDocumentViews(storage) {
     writeTimer = setTimeout(writeViews, WRITE_DELAY_MS);
   }
 
+  function clear() {
+    clearTimeout(writeTimer);
+    viewByLessonId = new Map();
+    writeViews();
+  }
+
   return {
     load: () => (loading ??= readViews()),
     getView,
     updateView,
+    clear,
     stop: () => clearTimeout(writeTimer),
   };
 }

@@ -197,19 +197,14 @@ export function createPlaybackController(dependencies) {
     }
   }
 
-  // Signing in keeps the anonymous records. Any other change of owner removes
-  // them from the store, and the count must not pass to the next owner.
-  function handleOwnerChange(owner, previousOwner) {
-    const isSignIn = previousOwner.isAnonymous && !owner.isAnonymous;
-    if (owner.userKey !== previousOwner.userKey && !isSignIn) {
-      clearPlayer();
-    }
+  function clearLearnerData() {
+    clearPlayer();
+    documentViews.clear();
   }
 
   async function start() {
     transport.start();
     unsubscribers = [
-      store.subscribe((state) => state.records, handleOwnerChange),
       store.subscribe(selectCurrentEntry, handleEntryChange),
       store.subscribe(
         (state) => state.records.completions,
@@ -236,10 +231,12 @@ export function createPlaybackController(dependencies) {
   return {
     start,
     stop,
+    clearLearnerData,
     /** The playback service: handles progress and lock-screen events. */
     runService: async () => transport.start(),
     playUnit,
     togglePlay,
+    pause: transport.pause,
     close,
     seekTo: transport.seekTo,
     skipBy: transport.skipBy,

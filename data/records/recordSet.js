@@ -1,3 +1,10 @@
+import {
+  arrayOf,
+  isCount,
+  isString,
+  nullable,
+  objectOf,
+} from '../storage/shapes';
 import {createRecordTable} from './recordTable';
 import {
   RECORD_TYPE_NAMES,
@@ -13,6 +20,13 @@ const INITIAL_CHECKPOINT = {
   adoptedFollowIds: [],
   unreadableKeys: [],
 };
+
+const isCheckpoint = objectOf({
+  cursor: isCount,
+  lastSyncedAt: nullable((value) => isString(value) && Date.parse(value) > 0),
+  adoptedFollowIds: arrayOf(isString),
+  unreadableKeys: arrayOf(isString),
+});
 
 /**
  * Every record of one owner, with the checkpoint of its sync. The checkpoint
@@ -51,8 +65,10 @@ export function createRecordSet({
   }
 
   async function loadCheckpoint() {
-    const stored = await storage.read(checkpointKey).catch(() => null);
-    checkpoint = {...INITIAL_CHECKPOINT, ...stored};
+    const stored = await storage
+      .read(checkpointKey, isCheckpoint)
+      .catch(() => null);
+    checkpoint = stored ?? INITIAL_CHECKPOINT;
   }
 
   async function loadTables(types, otherLoad) {
@@ -162,7 +178,7 @@ export function createRecordSet({
   function applyPulled(type, pulledRecords) {
     const entries = pulledRecords
       .map((record) => normalizeRecord(type, record))
-      .filter((record) => shouldApplyPulled(type, record))
+      .filter((record) => record && shouldApplyPulled(type, record))
       .map((record) => ({record, baseUpdatedAtMs: null}));
     putEntries(type, entries);
   }

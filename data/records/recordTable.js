@@ -1,3 +1,4 @@
+import {isCount} from '../storage/shapes';
 import {
   RECORD_TYPES,
   decodeRow,
@@ -27,7 +28,7 @@ export function createRecordTable({
   writeQueue,
   createUuid,
 }) {
-  const {fields, partitionSize} = RECORD_TYPES[type];
+  const {partitionSize} = RECORD_TYPES[type];
   const partitions = [];
   const partitionsById = new Map();
   const unsentIds = new Set();
@@ -82,15 +83,16 @@ export function createRecordTable({
     }
   }
 
-  function decodePartition(rows) {
-    try {
-      return rows.map((row) => ({
-        record: decodeRow(type, row),
-        baseUpdatedAtMs: row[fields.length],
-      }));
-    } catch {
+  /** Returns null for a corrupt row. */
+  function decodeEntry(row) {
+    const record = decodeRow(type, row);
+    if (!record) {
       return null;
     }
+    const baseUpdatedAtMs = row[row.length - 1];
+    // A corrupt value makes the record unsent: a repeated upload is harmless.
+    const isBaseValid = baseUpdatedAtMs === null || isCount(baseUpdatedAtMs);
+    return {record, baseUpdatedAtMs: isBaseValid ? baseUpdatedAtMs : 0};
   }
 
   // A record is in two partitions if it was saved while one was unreadable.
@@ -106,24 +108,27 @@ export function createRecordTable({
     setEntry(partition, entry);
   }
 
-  /** @returns {Promise<string[]>} The keys that could not be read. */
+  /** @returns {Promise<string[]>} The keys that could not be read in full. */
   async function load() {
     let keys;
     let rowsByKey;
     try {
       keys = await storage.listKeys(keyPrefix);
-      rowsByKey = await storage.readMany(keys);
+      rowsByKey = await storage.readMany(keys, Array.isArray);
     } catch {
       return [keyPrefix];
     }
     const unreadableKeys = [];
     const knownKeys = new Set(partitions.map((partition) => partition.key));
     for (const key of keys.filter((storedKey) => !knownKeys.has(storedKey))) {
-      const entries = decodePartition(rowsByKey[key]);
-      if (entries) {
+      const rows = rowsByKey[key];
+      const entries = rows?.map(decodeEntry).filter(Boolean) ?? [];
+      const isIntact = entries.length === rows?.length;
+      if (isIntact || entries.length > 0) {
         const partition = addPartition(key);
         entries.forEach((entry) => addLoadedEntry(partition, entry));
-      } else {
+      }
+      if (!isIntact) {
         unreadableKeys.push(key);
       }
     }

@@ -1,74 +1,92 @@
+import {
+  isBoolean,
+  isCount,
+  isDate,
+  isString,
+  nullable,
+} from '../storage/shapes';
+
+const MAX_DATE_MS = 8.64e15;
+
+// A timestamp is stored as epoch milliseconds, which take half the bytes of ISO text.
+const isTimestamp = (value) =>
+  Number.isInteger(value) && Math.abs(value) <= MAX_DATE_MS;
+
 /**
  * The record types that hold a learner's history.
  *
- * `fields` is the column order of a stored row, so changing it needs a storage
- * migration. `partitionSize` is the row count that keeps a partition under
+ * `columns` has the predicate of each column of a stored row, in order, so changing
+ * it needs a storage migration. `partitionSize` is the row count that keeps a partition under
  * 32 KB. `apiName` is the type's name in the /progress endpoints.
  */
 export const RECORD_TYPES = {
   completions: {
     apiName: 'completions',
     partitionSize: 100,
-    fields: [
-      'id',
-      'unit_key',
-      'study_date',
-      'completed',
-      'completed_at',
-      'updated_at',
-    ],
+    columns: {
+      id: isString,
+      unit_key: isString,
+      study_date: nullable(isDate),
+      completed: isBoolean,
+      completed_at: isTimestamp,
+      updated_at: isTimestamp,
+    },
   },
   follows: {
     apiName: 'follows',
     partitionSize: 50,
-    fields: [
-      'id',
-      'book_key',
-      'schedule_key',
-      'started_at',
-      'active',
-      'start_unit_key',
-      'units_per_day',
-      'edition',
-      'backlog_dismissed_through',
-      'updated_at',
-    ],
+    columns: {
+      id: isString,
+      book_key: isString,
+      schedule_key: nullable(isString),
+      started_at: isDate,
+      active: isBoolean,
+      start_unit_key: nullable(isString),
+      units_per_day: nullable(isCount),
+      edition: nullable(isString),
+      backlog_dismissed_through: nullable(isDate),
+      updated_at: isTimestamp,
+    },
   },
   progressEntries: {
     apiName: 'progress_entries',
     partitionSize: 100,
-    fields: [
-      'id',
-      'unit_key',
-      'listened_seconds',
-      'position_seconds',
-      'count_started_at',
-      'updated_at',
-    ],
+    columns: {
+      id: isString,
+      unit_key: isString,
+      listened_seconds: isCount,
+      position_seconds: isCount,
+      count_started_at: isTimestamp,
+      updated_at: isTimestamp,
+    },
   },
   bookmarks: {
     apiName: 'bookmarks',
     partitionSize: 20,
-    fields: [
-      'id',
-      'lesson_id',
-      'unit_key',
-      'position_seconds',
-      'note',
-      'deleted',
-      'updated_at',
-    ],
+    columns: {
+      id: isString,
+      lesson_id: isString,
+      unit_key: isString,
+      position_seconds: isCount,
+      note: isString,
+      deleted: isBoolean,
+      updated_at: isTimestamp,
+    },
   },
 };
 
 export const RECORD_TYPE_NAMES = Object.keys(RECORD_TYPES);
 
-// Stored as epoch milliseconds, which take half the bytes of ISO text.
-const TIMESTAMP_FIELDS = new Set([
-  'completed_at',
-  'count_started_at',
-  'updated_at',
-]);
+const COLUMNS_BY_TYPE = Object.fromEntries(
+  RECORD_TYPE_NAMES.map((type) => [
+    type,
+    Object.entries(RECORD_TYPES[type].columns).map(([field, isValid]) => ({
+      field,
+      isValid,
+      isTime: isValid === isTimestamp,
+    })),
+  ]),
+);
 
 export function formatTimestamp(timestampMs) {
   return new Date(timestampMs).toISOString();
@@ -79,32 +97,30 @@ export function getUpdatedAtMs(record) {
 }
 
 export function encodeRow(type, record) {
-  return RECORD_TYPES[type].fields.map((field) => {
-    const value = record[field] ?? null;
-    return value !== null && TIMESTAMP_FIELDS.has(field)
-      ? Date.parse(value)
-      : value;
-  });
+  return COLUMNS_BY_TYPE[type].map(({field, isTime}) =>
+    isTime ? Date.parse(record[field]) : (record[field] ?? null),
+  );
 }
 
-/** Throws if `row` is not a stored row of `type`. */
+/** Returns null if `row` is not a stored row of `type`. Further columns are ignored. */
 export function decodeRow(type, row) {
-  const {fields} = RECORD_TYPES[type];
-  if (!Array.isArray(row) || row.length < fields.length) {
-    throw new TypeError(`A ${type} row needs ${fields.length} columns`);
+  if (!Array.isArray(row)) {
+    return null;
   }
+  const columns = COLUMNS_BY_TYPE[type];
   const record = {};
-  fields.forEach((field, index) => {
+  for (let index = 0; index < columns.length; index += 1) {
+    const {field, isValid, isTime} = columns[index];
     const value = row[index];
-    record[field] =
-      value !== null && TIMESTAMP_FIELDS.has(field)
-        ? formatTimestamp(value)
-        : value;
-  });
+    if (!isValid(value)) {
+      return null;
+    }
+    record[field] = isTime ? formatTimestamp(value) : value;
+  }
   return record;
 }
 
-/** Returns `record` as storage would return it: known fields, UTC timestamps. */
+/** Returns `record` as storage would return it (known fields, UTC timestamps), or null if it is invalid. */
 export function normalizeRecord(type, record) {
   return decodeRow(type, encodeRow(type, record));
 }

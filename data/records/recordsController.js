@@ -1,10 +1,13 @@
 import {getTranslation} from '../../logic/localization/localization';
+import {isBoolean, isNumber, isString, objectOf} from '../storage/shapes';
 import {createSlice} from '../store/createSlice';
 import {createRecordSet} from './recordSet';
 import {RECORD_TYPE_NAMES} from './recordTypes';
 import {createWriteQueue} from './writeQueue';
 
-const OWNER_KEY = 'records/owner';
+// Stored twice, because an account's records cannot be found without their owner.
+const OWNER_KEYS = ['records/owner', 'records/ownerCopy'];
+const isOwner = objectOf({userKey: isString, isAnonymous: isBoolean});
 const CLOCK_OFFSET_KEY = 'records/clockOffsetMs';
 
 // A smaller change in the measured offset is network latency, not clock error.
@@ -26,6 +29,7 @@ export function createRecordsController({store, services, storage, snackbar}) {
       snackbar.show({message: getTranslation('account.records.writeFailed')}),
   });
   const saveListeners = new Set();
+  const leaveListeners = new Set();
   let clockOffsetMs = 0;
   let owner = {userKey: null, isAnonymous: true};
   let recordSet = createOwnerRecordSet(owner);
@@ -64,28 +68,36 @@ export function createRecordsController({store, services, storage, snackbar}) {
   }
 
   function setOwner(nextOwner, nextRecordSet) {
+    if (!owner.isAnonymous) {
+      leaveListeners.forEach((listener) => listener());
+    }
     owner = nextOwner;
     recordSet = nextRecordSet;
-    writeQueue.enqueue(OWNER_KEY, () => owner);
+    OWNER_KEYS.forEach((key) => writeQueue.enqueue(key, () => owner));
     slice.set(getState());
   }
 
+  // A failed read rejects, because a new owner would overwrite the stored one.
   async function loadOwnerRecords() {
-    const stored = await storage
-      .readMany([OWNER_KEY, CLOCK_OFFSET_KEY])
-      .catch(() => ({}));
-    clockOffsetMs = Number(stored[CLOCK_OFFSET_KEY]) || 0;
-    if (stored[OWNER_KEY]?.userKey) {
-      owner = stored[OWNER_KEY];
-      recordSet = createOwnerRecordSet(owner);
-    } else {
-      setOwner(createAnonymousOwner(), recordSet);
+    const [ownersByKey, storedOffsetMs] = await Promise.all([
+      storage.readMany(OWNER_KEYS, isOwner),
+      storage.read(CLOCK_OFFSET_KEY, isNumber),
+    ]);
+    clockOffsetMs = storedOffsetMs ?? 0;
+    const storedOwners = Object.values(ownersByKey).filter(Boolean);
+    owner = storedOwners[0] ?? createAnonymousOwner();
+    recordSet = createOwnerRecordSet(owner);
+    if (storedOwners.length < OWNER_KEYS.length) {
+      setOwner(owner, recordSet);
     }
     await recordSet.loadForFirstRender();
   }
 
   function load() {
-    loading ??= loadOwnerRecords();
+    loading ??= loadOwnerRecords().catch((error) => {
+      loading = null;
+      throw error;
+    });
     return loading;
   }
 
@@ -111,6 +123,11 @@ export function createRecordsController({store, services, storage, snackbar}) {
   function onSave(listener) {
     saveListeners.add(listener);
     return () => saveListeners.delete(listener);
+  }
+
+  /** Calls `listener` just before an account stops being the owner. */
+  function onAccountLeave(listener) {
+    leaveListeners.add(listener);
   }
 
   /** Makes later stamps follow the server's clock instead of the device's. */
@@ -163,6 +180,7 @@ export function createRecordsController({store, services, storage, snackbar}) {
     waitUntilLoaded,
     save,
     onSave,
+    onAccountLeave,
     flush: writeQueue.flush,
     setServerTime,
     switchToAccount,

@@ -151,6 +151,11 @@ export function createTracksController({
     loadToday();
   }
 
+  function clearLearnerData() {
+    slice.set({editionByBookKey: {}});
+    storage.remove([EDITIONS_KEY]).catch(console.warn);
+  }
+
   function stop() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
@@ -159,9 +164,10 @@ export function createTracksController({
     load,
     start,
     stop,
+    clearLearnerData,
     ...createFollowActions({store, snackbar, analytics, records, catalog}),
     loadDay: loader.loadDay,
-    loadBacklog: loader.loadBacklog,
+
     loadScheduleUnit: loader.loadScheduleUnit,
     getEdition,
     setEdition,
