@@ -127,7 +127,7 @@ test("a milestone is celebrated again after the previous learner's records are r
   await core.records.switchToAccount(core.services.createUuid());
   core.completions.mark(LAST_PAGE);
   await flushAsyncWork();
-  await core.records.removeOwnerRecords();
+  await core.records.removeAccountRecords();
 
   core.completions.mark(LAST_PAGE);
 
