@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import {weakMapMemoize} from 'reselect';
 
 function groupActiveCompletions(completions, field) {
   const groups = new Map();
@@ -16,10 +16,11 @@ function groupActiveCompletions(completions, field) {
   return groups;
 }
 
-const groupByUnitKey = memoizeOne((completions) =>
+// Cached per Map, because a celebration compares the completions before and after a mark.
+const groupByUnitKey = weakMapMemoize((completions) =>
   groupActiveCompletions(completions, 'unit_key'),
 );
-const groupByDate = memoizeOne((completions) =>
+const groupByDate = weakMapMemoize((completions) =>
   groupActiveCompletions(completions, 'study_date'),
 );
 

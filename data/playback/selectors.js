@@ -1,4 +1,4 @@
-import {createSelector, lruMemoize} from 'reselect';
+import {createSelector} from 'reselect';
 
 import {getStartPosition} from '../../logic/listening';
 
@@ -7,7 +7,6 @@ export const selectUnitCompletions = createSelector(
   [(state) => state.records.completions, (state, unitKey) => unitKey],
   (completions, unitKey) =>
     [...completions.values()].filter(({unit_key}) => unit_key === unitKey),
-  {memoize: lruMemoize, memoizeOptions: {maxSize: 8}},
 );
 
 /** Whether audio is playing or about to play. */
@@ -21,11 +20,15 @@ export function selectIsInPlayer(state, lessonId) {
 
 /** Returns where play would start `lesson`, if it is not in the player. */
 export function selectStartPosition(state, lesson) {
-  return getStartPosition(
-    state.records.progressEntries.get(lesson.id),
-    selectUnitCompletions(state, lesson.unit_key),
-    lesson.audio_seconds,
-  );
+  const entry = state.records.progressEntries.get(lesson.id);
+  // Most lessons on screen have no entry, and need no scan of the completions.
+  return entry
+    ? getStartPosition(
+        entry,
+        selectUnitCompletions(state, lesson.unit_key),
+        lesson.audio_seconds,
+      )
+    : 0;
 }
 
 /** Returns the position of any lesson. It changes on every tick of the playing one. */
