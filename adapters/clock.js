@@ -1,8 +1,8 @@
-import {getLocales, getTimeZone} from 'react-native-localize';
+import {getTimeZone} from 'react-native-localize';
 
 export default {
   now: () => Date.now(),
   getUtcOffsetMinutes: timestampMs => -new Date(timestampMs).getTimezoneOffset(),
   getTimeZone,
-  getLocale: () => getLocales()[0].languageTag,
+  
 };

@@ -47,7 +47,29 @@ export function createBookTree(outline, leavesByBranchKey) {
     const leaf = leavesByBranchKey[getParentKey(unitKey)]?.find(
       ({key}) => key === unitKey,
     );
-    return leaf ? getUnit(leaf.seq) : null;
+    // The leaves of a deleted branch stay loaded, and their seqs name other units.
+    const unit = leaf && getUnit(leaf.seq);
+    return unit?.key === unitKey ? unit : null;
+  }
+
+  /** Returns the nearest branch above `unitKey` that exists. */
+  function findAncestor(unitKey) {
+    return outline.filter(({key}) => unitKey.startsWith(`${key}/`)).pop();
+  }
+
+  /**
+   * Returns the unit's seq, or the first seq of its nearest remaining branch if an
+   * editor deleted it. Returns null while that branch is not loaded.
+   */
+  function findStartSeq(unitKey) {
+    const seq = findUnit(unitKey)?.seq;
+    if (seq !== undefined) {
+      return seq;
+    }
+    const branch = findAncestor(unitKey);
+    const isUnloaded =
+      branch.key === getParentKey(unitKey) && !leavesByBranchKey[branch.key];
+    return isUnloaded ? null : branch.first_seq;
   }
 
   /** Returns the first listed seq from `seq` inclusive, in the direction of `step` (1 or -1), or null. */
@@ -64,6 +86,7 @@ export function createBookTree(outline, leavesByBranchKey) {
     getBranch: (seq) => branchesBySeq[seq] ?? null,
     getUnit,
     findUnit,
+    findStartSeq,
     findListedSeq,
   };
 }

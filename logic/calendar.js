@@ -8,6 +8,13 @@ const MS_PER_MINUTE = 60 * 1000;
 const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 const MS_PER_DAY = 24 * MS_PER_HOUR;
 const EPOCH_WEEKDAY = 4;
+const ISRAEL_TIME_ZONES = [
+  'Asia/Jerusalem',
+  'Asia/Tel_Aviv',
+  'Israel',
+  'Asia/Hebron',
+  'Asia/Gaza',
+];
 const HEBREW_YEAR_OFFSET_IN_NISAN = 3760;
 
 // The months from Nisan to Tishri have fixed lengths, so every Yom Tov is a fixed number of days after 15 Nisan:
@@ -73,6 +80,11 @@ export function getIsraelUtcOffsetMinutes(timestampMs) {
   const dstStartMs = getLastSundayMs(year, 2) - 2 * MS_PER_DAY;
   const dstEndMs = getLastSundayMs(year, 9) - MS_PER_HOUR;
   return timestampMs >= dstStartMs && timestampMs < dstEndMs ? 180 : 120;
+}
+
+/** Compares names, because Athens and Johannesburg can have Israel's UTC offset. */
+export function isIsraelTimeZone(timeZone) {
+  return ISRAEL_TIME_ZONES.includes(timeZone);
 }
 
 export function getIsraelDate(timestampMs) {

@@ -42,7 +42,7 @@ function listDayUnits(track, date) {
   if (date < follow.started_at) {
     return [];
   }
-  const firstSeq = tree.findUnit(follow.start_unit_key).seq;
+  const firstSeq = tree.findStartSeq(follow.start_unit_key);
   return listPendingUnits(track, {
     firstSeq,
     limit: follow.units_per_day,
@@ -55,7 +55,7 @@ function listUpcomingUnits(track, dayUnits, limit) {
   const firstSeq =
     dayUnits.length > 0
       ? dayUnits[dayUnits.length - 1].seq + 1
-      : track.tree.findUnit(track.follow.start_unit_key).seq;
+      : track.tree.findStartSeq(track.follow.start_unit_key);
   return listPendingUnits(track, {firstSeq, limit});
 }
 
@@ -73,7 +73,7 @@ function getStatus(follow, date, units) {
  */
 export function getSelfPacedDay(track, date, today) {
   const {follow, tree} = track;
-  if (!tree.findUnit(follow.start_unit_key)) {
+  if (tree.findStartSeq(follow.start_unit_key) === null) {
     return null;
   }
   const futureDayCount = Math.max(0, getDayDifference(today, date));
@@ -102,7 +102,7 @@ export function getSelfPacedDay(track, date, today) {
   };
 }
 
-/** Returns seqs that include all that `getSelfPacedDay` reads. The start unit must be loaded. */
+/** Returns seqs that include all that `getSelfPacedDay` reads. The start unit's branch must be loaded. */
 export function getSelfPacedDaySeqs(
   {follow, tree, completionsByUnitKey},
   date,
@@ -119,7 +119,7 @@ export function getSelfPacedDaySeqs(
   const dayCount = Math.max(0, getDayDifference(today, date)) + 3;
   const limit = completedCount + dayCount * follow.units_per_day;
   const seqs = [];
-  let seq = tree.findListedSeq(tree.findUnit(follow.start_unit_key).seq);
+  let seq = tree.findListedSeq(tree.findStartSeq(follow.start_unit_key));
   while (seq !== null && seqs.length < limit) {
     seqs.push(seq);
     seq = tree.findListedSeq(seq + 1);

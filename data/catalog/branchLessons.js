@@ -30,10 +30,21 @@ export function createBranchLessons({slice, api, cache, getBookVersions}) {
     });
   }
 
+  async function requestLessons(branchKey) {
+    try {
+      const params = {query: {branch_key: branchKey}};
+      return (await api.GET('/lessons', {params})).lessons;
+    } catch (error) {
+      // Downloads and bookmarks can refer to a branch that an editor has deleted.
+      if (error.code === 'not_found') {
+        return [];
+      }
+      throw error;
+    }
+  }
+
   const fetchVersion = deduplicateCalls(async (branchKey, version) => {
-    const {lessons} = await api.GET('/lessons', {
-      params: {query: {branch_key: branchKey}},
-    });
+    const lessons = await requestLessons(branchKey);
     // The response to a later request may have arrived first.
     if (!isCurrent(branchKey)) {
       setLessons(branchKey, {version, lessons});

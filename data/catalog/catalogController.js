@@ -124,7 +124,10 @@ export function createCatalogController({store, storage, api}) {
     }
     slice.set({refreshCount: slice.get().refreshCount + 1});
     const results = await Promise.allSettled([
-      ...Object.keys(slice.get().outlines).map(trees.revalidate),
+      ...slice
+        .get()
+        .books.filter(({key}) => slice.get().outlines[key])
+        .map(({key}) => trees.revalidate(key)),
       ...Object.keys(slice.get().lessonsByBranchKey).map(lessons.revalidate),
     ]);
     return results.every((result) => result.status === 'fulfilled');
@@ -150,11 +153,6 @@ export function createCatalogController({store, storage, api}) {
       bookKey,
       outline.map((branch) => branch.key),
     );
-  }
-
-  async function loadAllBooks() {
-    await waitForIndex();
-    await Promise.all(slice.get().books.map((book) => loadBook(book.key)));
   }
 
   /** Stores every book's current tree, one request at a time. Never rejects: the next refresh retries. */
@@ -246,7 +244,7 @@ export function createCatalogController({store, storage, api}) {
     reload,
     loadOutline,
     loadBook,
-    loadAllBooks,
+
     cacheAllBooks,
     getUnit,
     getUnitsBySeqs,

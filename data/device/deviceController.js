@@ -1,7 +1,7 @@
 import {
   getDateAtOffset,
   getIsraelDate,
-  getIsraelUtcOffsetMinutes,
+  isIsraelTimeZone,
 } from '../../logic/calendar';
 import {createSlice} from '../store/createSlice';
 
@@ -25,7 +25,7 @@ export function createDeviceController({store, services}) {
     return {
       localDate: getDateAtOffset(nowMs, offsetMinutes),
       israelDate: getIsraelDate(nowMs),
-      isOnIsraelTime: offsetMinutes === getIsraelUtcOffsetMinutes(nowMs),
+      isOnIsraelTime: isIsraelTimeZone(clock.getTimeZone()),
     };
   }
 

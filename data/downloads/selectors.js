@@ -2,6 +2,7 @@ import memoizeOne from 'memoize-one';
 
 import {isDownloaded, sumFileBytes} from '../../logic/downloads';
 import {getBookKey} from '../../logic/units';
+import {selectLesson} from '../catalog/selectors';
 import {selectCompletionsByUnitKey} from '../completions/selectors';
 
 function createItemsSelector(derive) {
@@ -27,10 +28,37 @@ export const selectSortedItems = createItemsSelector((items) =>
   }),
 );
 
-/** The keys of the units that open offline, in any edition. */
-export const selectDownloadedUnitKeys = createItemsSelector((items) =>
-  getUnitKeys(items.filter(isDownloaded)),
+const listDownloadedUnitKeys = memoizeOne(
+  (items, lessonsByBranchKey, edition) =>
+    getUnitKeys(
+      items.filter(
+        (item) =>
+          isDownloaded(item) &&
+          (item.edition === edition ||
+            item.id ===
+              selectLesson(
+                {catalog: {lessonsByBranchKey}},
+                item.unitKey,
+                edition,
+              )?.id),
+      ),
+    ),
 );
+
+/** The keys of the units that open offline while `edition` is the chosen one. */
+export function selectDownloadedUnitKeys(state, edition) {
+  return listDownloadedUnitKeys(
+    selectItems(state),
+    state.catalog.lessonsByBranchKey,
+    edition,
+  );
+}
+
+/** Whether the lesson opens offline, even while a replaced file is being downloaded. */
+export function selectIsLessonDownloaded(state, lessonId) {
+  const item = state.downloads.items[lessonId];
+  return item !== undefined && isDownloaded(item);
+}
 
 const selectPendingUnitKeys = createItemsSelector((items) =>
   getUnitKeys(items.filter((item) => !isDownloaded(item))),

@@ -72,7 +72,7 @@ export function createStorage(keyValueStorage) {
   return {
     read: async (key, isValid) => (await readMany([key], isValid))[key],
     readMany,
-    readText: async (key) => (await readTexts([key]))[key] ?? null,
+
     write: (key, value) => writeMany({[key]: value}),
     writeMany,
     remove,

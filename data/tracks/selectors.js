@@ -11,7 +11,7 @@ import {
   mergeBacklogs,
 } from '../../logic/tracks';
 import {STANDARD_EDITION} from '../catalog/catalogIndex';
-import {getBookTree} from '../catalog/selectors';
+import {getBookTree, selectBook} from '../catalog/selectors';
 import {selectCompletionsByUnitKey} from '../completions/selectors';
 import {selectScheduleDate} from '../device/selectors';
 
@@ -38,8 +38,11 @@ export function selectActiveFollows(state) {
   );
 }
 
+/** Returns the chosen edition, or the book's first one if it does not have that edition. */
 export function selectEdition(state, bookKey) {
-  return state.tracks.editionByBookKey[bookKey] ?? STANDARD_EDITION;
+  const editions = selectBook(state, bookKey)?.editions ?? [STANDARD_EDITION];
+  const chosenEdition = state.tracks.editionByBookKey[bookKey];
+  return editions.includes(chosenEdition) ? chosenEdition : editions[0];
 }
 
 const createTracks = memoizeOne(

@@ -27,7 +27,8 @@ export function createTrackLoader({store, catalog}, options) {
   async function loadTrackDay({follow, schedule}, date) {
     if (schedule) {
       await loadSeqs(follow, (track) => getScheduledDaySeqs(track, date));
-    } else if (await catalog.getUnit(follow.start_unit_key, options)) {
+    } else {
+      await catalog.getUnit(follow.start_unit_key, options);
       await loadSeqs(follow, (track) =>
         getSelfPacedDaySeqs({...track, follow}, date, track.today),
       );

@@ -2,6 +2,7 @@ import {
   getNextSiyum as computeNextSiyum,
   getTrackDay,
 } from '../../logic/tracks';
+import {STANDARD_EDITION} from '../catalog/catalogIndex';
 import {isEdition} from '../catalog/shapes';
 import {selectScheduleDate} from '../device/selectors';
 import {dictionaryOf} from '../storage/shapes';
@@ -36,7 +37,9 @@ export function createTracksController({
   }
 
   function storeEdition(bookKey, edition) {
-    if (edition !== getEdition(bookKey)) {
+    if (
+      edition !== (slice.get().editionByBookKey[bookKey] ?? STANDARD_EDITION)
+    ) {
       const editionByBookKey = {
         ...slice.get().editionByBookKey,
         [bookKey]: edition,
@@ -61,9 +64,9 @@ export function createTracksController({
 
   /** Applies editions that were chosen on another device. */
   function adoptFollowEditions() {
-    selectActiveFollows(store.getState()).forEach((follow) =>
-      storeEdition(follow.book_key, follow.edition),
-    );
+    selectActiveFollows(store.getState())
+      .filter((follow) => follow.edition !== null)
+      .forEach((follow) => storeEdition(follow.book_key, follow.edition));
   }
 
   /** Returns `[{follow, trackName, units}]` with listed and unlisted units; self-paced tracks are projected. */

@@ -6,6 +6,7 @@ import {selectPartialUnitKeys} from '../../data/achievements/selectors';
 import {selectCompletionsByUnitKey} from '../../data/completions/selectors';
 import {selectDownloadedUnitKeys} from '../../data/downloads/selectors';
 import {useStore} from '../../data/store/context';
+import {selectEdition} from '../../data/tracks/selectors';
 import {
   createBookRows,
   createBookSections,
@@ -40,10 +41,14 @@ function useColumnCount(outline, leavesByBranchKey) {
 }
 
 /** Returns `getLeafState(leaf)`, whose identity changes with any of its flags. */
-function useLeafState({todayUnits, range: {firstSeq, lastSeq}}) {
+function useLeafState({outline, todayUnits, range: {firstSeq, lastSeq}}) {
   const completionsByUnitKey = useStore(selectCompletionsByUnitKey);
   const partialUnitKeys = useStore(useShallow(selectPartialUnitKeys));
-  const downloadedUnitKeys = useStore(useShallow(selectDownloadedUnitKeys));
+  const downloadedUnitKeys = useStore(
+    useShallow((state) =>
+      selectDownloadedUnitKeys(state, selectEdition(state, outline[0].key)),
+    ),
+  );
 
   return useCallback(
     ({key, seq}) => ({

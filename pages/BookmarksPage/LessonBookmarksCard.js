@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import BookCover from '../../components/BookCover';
@@ -7,6 +7,7 @@ import Card from '../../components/layout/Card';
 import Divider from '../../components/layout/Divider';
 import ListRow from '../../components/layout/ListRow';
 import BookmarkRow from '../../components/player/BookmarkRow';
+import {useCatalogLoad} from '../../components/useCatalogLoad';
 import {selectBook, selectUnit} from '../../data/catalog/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {formatClockTime} from '../../logic/format';
@@ -21,16 +22,18 @@ export default function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
   const unitTitle = useStore((state) => selectUnit(state, unitKey)?.title);
   const bookTitle = useStore((state) => selectBook(state, bookKey)?.title_he);
 
-  useEffect(() => {
-    // Offline, a unit that is not cached is listed under its book's title.
-    catalog.getUnit(unitKey).catch(() => {});
-  }, [catalog, unitKey]);
+  // Offline, a unit that is not cached is listed under its book's title.
+  useCatalogLoad(
+    useCallback(() => catalog.getUnit(unitKey), [catalog, unitKey]),
+  );
 
   return (
     <Card isList style={styles.card}>
       <ListRow
         isName
-        title={unitTitle ?? bookTitle}
+        title={
+          unitTitle ?? bookTitle ?? getTranslation('progress.day.removedUnit')
+        }
         subtitle={unitTitle && bookTitle}
         startElement={<BookCover bookKey={bookKey} width={32} />}
       />

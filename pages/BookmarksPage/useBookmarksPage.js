@@ -21,6 +21,7 @@ export function useBookmarksPage() {
   }, [records]);
 
   // A position belongs to one recording, so its edition overrides the chosen one.
+  // The edition is undefined once that recording is no longer published.
   async function findEdition({lesson_id, unit_key}) {
     const lessons = await catalog
       .getBranchLessons(getParentKey(unit_key))
@@ -33,7 +34,7 @@ export function useBookmarksPage() {
     openPage('Lesson', {unitKey: bookmark.unit_key, edition});
     await playback.playUnit(bookmark.unit_key, {
       edition,
-      positionSeconds: bookmark.position_seconds,
+      positionSeconds: edition ? bookmark.position_seconds : undefined,
     });
   }
 

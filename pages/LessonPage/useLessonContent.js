@@ -24,6 +24,10 @@ export function useLessonContent(unitKey, edition) {
     (state) => state.catalog.lessonsByBranchKey[getParentKey(unitKey)],
   );
 
+  const branchLeaves = useStore(
+    (state) => state.catalog.leavesByBranchKey[getParentKey(unitKey)],
+  );
+
   useEffect(() => {
     let isCurrent = true;
 
@@ -32,7 +36,7 @@ export function useLessonContent(unitKey, edition) {
       if (!isCurrent) {
         return;
       }
-      setUnit((previousUnit) => previousUnit ?? loadedUnit);
+      setUnit((previousUnit) => loadedUnit ?? previousUnit ?? null);
       if (!loadedUnit) {
         return;
       }
@@ -68,6 +72,7 @@ export function useLessonContent(unitKey, edition) {
     isOnline,
     downloadState,
     branchLessons,
+    branchLeaves,
   ]);
 
   const reload = useCallback(() => {

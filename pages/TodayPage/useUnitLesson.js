@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 
 import {useOpenPage} from '../../components/useOpenPage';
 import {selectLesson} from '../../data/catalog/selectors';
+import {selectIsLessonDownloaded} from '../../data/downloads/selectors';
 import {
   selectIsInPlayer,
   selectIsPlaying,
@@ -19,8 +20,8 @@ export default function useUnitLesson(unit) {
   const lesson = useStore((state) => selectLesson(state, unit.key, edition));
   const refreshCount = useStore((state) => state.catalog.refreshCount);
   const isOnline = useStore((state) => state.device.isOnline);
-  const isDownloaded = useStore(
-    (state) => state.downloads.items[lesson?.id]?.state === 'done',
+  const isDownloaded = useStore((state) =>
+    selectIsLessonDownloaded(state, lesson?.id),
   );
   const isInPlayer = useStore(
     (state) => Boolean(lesson) && selectIsInPlayer(state, lesson.id),

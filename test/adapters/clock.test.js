@@ -1,7 +1,7 @@
 import clock from '../../adapters/clock';
 
 jest.mock('react-native-localize', () => ({
-  getLocales: () => [{languageTag: 'he-IL'}, {languageTag: 'en-US'}],
+  
   getTimeZone: () => 'Asia/Jerusalem',
 }));
 
@@ -11,6 +11,6 @@ test('the UTC offset is positive east of Greenwich', () => {
   expect(clock.getUtcOffsetMinutes(0)).toBe(120);
 });
 
-test('the locale is the first preferred one', () => {
-  expect(clock.getLocale()).toBe('he-IL');
+test("the time zone is the system's", () => {
+expect(clock.getTimeZone()).toBe('Asia/Jerusalem');
 });

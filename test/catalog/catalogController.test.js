@@ -220,7 +220,7 @@ describe('cache', () => {
     firstCore.services.network.setState({isOnline: false});
     const core = await restartTestCore(firstCore);
 
-    await core.catalog.loadAllBooks();
+    await core.search.prepare();
 
     const {books, leavesByBranchKey} = getCatalogState(core);
     expect(Object.values(leavesByBranchKey).flat()).toHaveLength(

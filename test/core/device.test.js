@@ -34,3 +34,15 @@ test.each([
     expect(selectScheduleDate(core.store.getState())).toBe(expectedDate);
   },
 );
+
+test.each([
+  ['Asia/Jerusalem', true],
+  ['Africa/Johannesburg', false],
+])('at UTC+2 in %s, isOnIsraelTime is %s', async (timeZone, expected) => {
+  const services = createTestServices();
+  services.clock.setTimeZone(timeZone);
+
+  const core = await createTestCore({services});
+
+  expect(core.store.getState().device.isOnIsraelTime).toBe(expected);
+});

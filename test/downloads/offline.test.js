@@ -130,9 +130,9 @@ describe('replacement', () => {
     expect(await core.downloads.getLocalUris(REPLACED_LESSON)).toEqual(
       getExpectedUris(),
     );
-    expect(selectDownloadedUnitKeys(core.store.getState())).toContain(
-      LESSON.unit_key,
-    );
+    expect(
+      selectDownloadedUnitKeys(core.store.getState(), 'standard'),
+    ).toContain(LESSON.unit_key);
 
     await setNetwork(core, {isCellular: false});
     expect(getFileNames(core)).toEqual([PDF_PATH, REPLACED_LESSON.audio_path]);

@@ -12,7 +12,7 @@ export default function createFakeClock() {
     now: () => Date.now(),
     getUtcOffsetMinutes,
     getTimeZone: () => timeZone,
-    getLocale: () => 'he-IL',
+    
     setTimeZone(name) {
       timeZone = name;
     },

@@ -219,7 +219,7 @@ test('D6: with the whole catalog cached under the value limit, Today and Library
   const firstCore = await createTestCore();
   const {keyValueStorage, network} = firstCore.services;
   firstCore.tracks.followSchedule('daf_yomi');
-  await firstCore.catalog.loadAllBooks();
+  await firstCore.search.prepare();
   const branches = Object.entries(
     firstCore.store.getState().catalog.leavesByBranchKey,
   ).filter(([, leaves]) => leaves.length > 0);

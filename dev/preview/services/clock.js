@@ -2,5 +2,5 @@ export default {
   now: () => Date.now(),
   getUtcOffsetMinutes: timestampMs => -new Date(timestampMs).getTimezoneOffset(),
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  getLocale: () => navigator.language,
+  
 };
