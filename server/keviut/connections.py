@@ -9,7 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keviut.database import get_database_url, get_engine, open_transaction
+from keviut.database import get_autocommit_engine, get_database_url, open_transaction
 from keviut.redis_client import get_redis
 from keviut.settings import ConfigurationError
 
@@ -24,7 +24,7 @@ def create_database_error(cause: BaseException) -> ConfigurationError:
 
 async def check_database() -> None:
     try:
-        async with get_engine().connect() as connection:
+        async with get_autocommit_engine().connect() as connection:
             await connection.execute(text("SELECT 1"))
     except OperationalError as error:
         raise create_database_error(error.orig or error) from None
@@ -38,9 +38,9 @@ async def check_redis() -> None:
 
 
 async def close_connections() -> None:
-    await get_engine().dispose()
+    await get_autocommit_engine().dispose()
     await get_redis().aclose()
-    get_engine.cache_clear()
+    get_autocommit_engine.cache_clear()
     get_redis.cache_clear()
 
 

@@ -42,9 +42,12 @@ def get_database_url() -> URL:
 
 
 @cache
-def get_engine() -> AsyncEngine:
+def get_autocommit_engine() -> AsyncEngine:
+    """Autocommit is the pool's default, because the most frequent requests use it."""
     return create_async_engine(
         get_database_url(),
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
         pool_size=get_settings().database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -52,6 +55,11 @@ def get_engine() -> AsyncEngine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
     )
+
+
+def get_engine() -> AsyncEngine:
+    """Return a view of the same pool whose connections use transactions."""
+    return get_autocommit_engine().execution_options(isolation_level="READ COMMITTED")
 
 
 def call_after_commit(session: AsyncSession, callback: Callable[[], Awaitable[object]]) -> None:

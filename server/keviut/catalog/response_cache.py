@@ -17,8 +17,9 @@ from pydantic_core import to_json
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from keviut.autocommit import execute_autocommit
 from keviut.catalog.models import CatalogState, Lesson
-from keviut.database import get_engine, open_transaction
+from keviut.database import open_transaction
 
 NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
     304: {"description": "The ETag in If-None-Match is current"}
@@ -39,9 +40,7 @@ def hash_content(content: bytes) -> str:
 
 
 async def fetch_catalog_version() -> str:
-    async with get_engine().connect() as connection:
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
-        result = await connection.execute(VERSION_STATEMENT, {"now": datetime.now(UTC)})
+    result = await execute_autocommit(VERSION_STATEMENT, {"now": datetime.now(UTC)})
     return hash_content(to_json(tuple(result.one())))
 
 

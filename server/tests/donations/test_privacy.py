@@ -2,6 +2,8 @@ import logging
 
 import pytest
 from sqlalchemy import text
+from structlog.processors import format_exc_info
+from structlog.testing import capture_logs
 
 from dev.backend.clearing_service import CARD_FIELDS
 from keviut.database import Base
@@ -18,7 +20,13 @@ def find_sensitive_values(content):
 
 
 @pytest.fixture
-async def error_bodies(donor, clearing, caplog, monkeypatch):
+def log_events():
+    with capture_logs([format_exc_info]) as events:
+        yield events
+
+
+@pytest.fixture
+async def error_bodies(donor, clearing, caplog, log_events, monkeypatch):
     """Runs the success path and each failure path, and returns the error responses' bodies."""
     caplog.set_level(logging.DEBUG)
     donation = await donor.create_donation()
@@ -58,8 +66,9 @@ async def test_database_holds_no_card_field_or_id_number(error_bodies, session):
     assert find_sensitive_values(content) == []
 
 
-async def test_logs_hold_no_card_field_or_id_number(error_bodies, caplog):
-    content = "\n".join(caplog.handler.format(record) for record in caplog.get_records("setup"))
+async def test_logs_hold_no_card_field_or_id_number(error_bodies, caplog, log_events):
+    library_lines = [caplog.handler.format(record) for record in caplog.get_records("setup")]
+    content = "\n".join([*library_lines, *map(repr, log_events)])
     assert "payment_mismatch" in content
     assert "reconciliation_failed" in content
     assert find_sensitive_values(content) == []
