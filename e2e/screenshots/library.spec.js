@@ -102,6 +102,7 @@ test('a followed book and its sheets', async ({app, page}) => {
   await captureScreenshots(page, 'book/unit-actions');
 
   await page.getByTestId('book.action.selectRange').click();
+  await page.getByTestId('book.range').waitFor();
   await page.getByTestId('book.unit.bavli/temurah/23').click();
   await captureScreenshots(page, 'book/range');
 });

@@ -1,4 +1,5 @@
 import ListRow from '../../components/layout/ListRow';
+import {runAfterDismissal} from '../../components/popups/runAfterDismissal';
 
 /** `actions` are `{name, icon, title, subtitle?, run}`; falsy entries are skipped. */
 export default function ActionRows({actions, onClose}) {
@@ -10,7 +11,7 @@ export default function ActionRows({actions, onClose}) {
       hasChevron={false}
       onPress={() => {
         onClose();
-        run();
+        runAfterDismissal(run);
       }}
     />
   ));

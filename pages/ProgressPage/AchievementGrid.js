@@ -5,6 +5,7 @@ import Button from '../../components/buttons/Button';
 import Touchable from '../../components/buttons/Touchable';
 import SectionTitle from '../../components/layout/SectionTitle';
 import Medal from '../../components/Medal';
+import {runAfterDismissal} from '../../components/popups/runAfterDismissal';
 import Sheet from '../../components/popups/Sheet';
 import {BodyText, Caption, NameText} from '../../components/text/Text';
 import {useShareText} from '../../components/useShareText';
@@ -87,6 +88,13 @@ export default memo(AchievementGrid);
 function AchievementSheet({achievement, onClose}) {
   const shareText = useShareText();
 
+  function shareAchievement() {
+    onClose();
+    runAfterDismissal(() =>
+      shareText(getMilestoneTexts({achievement}).shareContent),
+    );
+  }
+
   return (
     <Sheet
       testID="progress.achievementSheet"
@@ -106,9 +114,7 @@ function AchievementSheet({achievement, onClose}) {
           testID="progress.achievementSheet.share"
           icon="share-variant-outline"
           label={getTranslation('common.share')}
-          onPress={() =>
-            shareText(getMilestoneTexts({achievement}).shareContent)
-          }
+          onPress={shareAchievement}
         />
       )}
     </Sheet>

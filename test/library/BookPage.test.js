@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {DISMISSAL_DELAY_MS} from '../../components/popups/runAfterDismissal';
 import {selectActiveFollows} from '../../data/tracks/selectors';
 import {createLesson} from '../support/catalogFixture';
 import {createTestCore} from '../support/createTestCore';
@@ -12,6 +13,14 @@ const longPress = (testID) =>
 const getUnitCell = (unitKey) => screen.getByTestId(`book.unit.${unitKey}`);
 const expectCount = (text) =>
   expect(screen.getByTestId('book.count')).toHaveTextContent(text);
+
+const waitForDismissal = () =>
+  runAndFlush(() => jest.advanceTimersByTime(DISMISSAL_DELAY_MS));
+
+async function chooseAction(name) {
+  await press(`book.action.${name}`);
+  await waitForDismissal();
+}
 
 async function openBook(params, arrange) {
   const core = await createTestCore();
@@ -95,7 +104,7 @@ describe('bulk marking', () => {
     await openBook({bookKey: 'bavli'});
 
     await press('book.options.bavli/berakhot');
-    await press('book.action.markAll');
+    await chooseAction('markAll');
     expectCount('63 מתוך 2,711 דפים');
 
     await press('snackbar.action');
@@ -106,7 +115,7 @@ describe('bulk marking', () => {
     const core = await openBook({bookKey: 'yerushalmi'});
 
     await press('book.options');
-    await press('book.action.markAll');
+    await chooseAction('markAll');
 
     const {books} = core.store.getState().catalog;
     expect(core.store.getState().records.completions.size).toBe(
@@ -119,7 +128,7 @@ describe('bulk marking', () => {
     await openBook({bookKey: 'bavli'});
 
     await longPress('book.unit.bavli/berakhot/10');
-    await press('book.action.selectRange');
+    await chooseAction('selectRange');
     await press('book.unit.bavli/berakhot/4');
     await press('book.range.mark');
 
@@ -134,7 +143,7 @@ describe('bulk marking', () => {
     });
 
     await press('book.options.bavli/berakhot');
-    await press('book.action.unmarkAll');
+    await chooseAction('unmarkAll');
 
     expectCount('1 מתוך 2,711 דפים');
   });
@@ -170,4 +179,30 @@ test('a book that is not in the catalog says so', async () => {
   await openBook({bookKey: 'unknown'});
 
   expect(screen.getByTestId('book.missing')).toBeOnTheScreen();
+});
+
+describe('iOS presents one modal at a time', () => {
+  test('a sheet opens only after the previous one is gone', async () => {
+    await openBook({bookKey: 'bavli'});
+    await longPress('book.unit.bavli/berakhot/2');
+
+    await press('book.action.markDate');
+    expect(screen.queryByTestId('sheet.close')).toBeNull();
+
+    await waitForDismissal();
+    expect(screen.getByTestId('markDate.sheet')).toBeOnTheScreen();
+  });
+
+  test('the share sheet opens only after the actions are gone', async () => {
+    const {services} = await openBook({bookKey: 'bavli'});
+    await press('book.options.bavli/berakhot');
+    await chooseAction('markAll');
+    await press('book.options.bavli/berakhot');
+
+    await press('book.action.shareSiyum');
+    expect(services.share.sharedTexts).toHaveLength(0);
+
+    await waitForDismissal();
+    expect(services.share.sharedTexts).toHaveLength(1);
+  });
 });

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {DISMISSAL_DELAY_MS} from '../../components/popups/runAfterDismissal';
 import {createTestCore, createTestServices} from '../support/createTestCore';
 import {renderApp, runAndFlush} from '../support/renderApp';
 import {saveCompletions} from './saveCompletions';
@@ -106,4 +107,18 @@ test('achievements show what is earned and the progress toward the rest', async 
   expect(
     screen.getByTestId('progress.achievement.streak_7'),
   ).toHaveAccessibleName('שבוע ברצף, 3 מתוך 7, טרם הושג');
+});
+
+test('an achievement is shared after its sheet is gone', async () => {
+  const core = await createTestCore();
+  saveCompletions(core, ['2027-01-07', '2027-01-08', '2027-01-10']);
+  await renderApp(core, 'Progress');
+  await press('progress.achievement.streak_3');
+
+  await press('progress.achievementSheet.share');
+  expect(screen.queryByTestId('progress.achievementSheet')).toBeNull();
+  expect(core.services.share.sharedTexts).toHaveLength(0);
+
+  await runAndFlush(() => jest.advanceTimersByTime(DISMISSAL_DELAY_MS));
+  expect(core.services.share.sharedTexts).toHaveLength(1);
 });
