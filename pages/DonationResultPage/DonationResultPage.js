@@ -5,6 +5,7 @@ import DedicationCard from '../../components/DedicationCard';
 import Page from '../../components/layout/Page';
 import StateView from '../../components/StateView';
 import {useTheme} from '../../components/theme';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {formatAmount} from '../../logic/donation';
 import {getTranslation} from '../../logic/localization/localization';
 import {useDonationResultPage} from './useDonationResultPage';
@@ -32,17 +33,16 @@ function getMessage(result, donation) {
 export default function DonationResultPage() {
   const page = useDonationResultPage();
   const {result, donation} = page;
+  const title = getTranslation(`donate.result.${result}.title`);
+  useAnnouncement(title);
 
   return (
-    <Page
-      title={getTranslation('donate.result.pageTitle')}
-      hasBackButton
-      aria-live="polite">
+    <Page title={getTranslation('donate.result.pageTitle')} hasBackButton>
       <StateView
         testID={`donation.${result}`}
         icon={ICONS[result]}
         iconColor={result === 'failed' ? 'error' : 'primary'}
-        title={getTranslation(`donate.result.${result}.title`)}
+        title={title}
         message={getMessage(result, donation)}>
         <ResultActions {...page} />
       </StateView>

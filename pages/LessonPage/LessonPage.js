@@ -67,6 +67,8 @@ function Lesson({unitKey, edition}) {
       {!isFullScreen &&
         (isLandscape ? (
           <ScrollView
+            // Its sheets are React descendants, so this decides their taps too.
+            keyboardShouldPersistTaps="handled"
             style={styles.sideColumn}
             contentContainerStyle={[
               styles.sideContent,

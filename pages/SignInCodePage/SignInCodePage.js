@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import SignInLayout from '../../components/signIn/SignInLayout';
+import ErrorText from '../../components/text/ErrorText';
 import {BodyText, Caption} from '../../components/text/Text';
 import {formatClockTime, isolateLeftToRight} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
@@ -31,9 +32,7 @@ export default function SignInCodePage() {
         onChangeText={page.changeCode}
       />
       {page.errorText ? (
-        <Caption color="error" role="alert" aria-live="polite" isCentered>
-          {page.errorText}
-        </Caption>
+        <ErrorText isCentered>{page.errorText}</ErrorText>
       ) : null}
       <Button
         testID="signInCode.submit"

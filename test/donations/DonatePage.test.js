@@ -1,5 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
+import {getTranslation} from '../../logic/localization/localization';
 import {HttpError} from '../fakes/server';
 import {createTestCore} from '../support/createTestCore';
 import {renderApp, runAndFlush} from '../support/renderApp';
@@ -148,4 +150,12 @@ test('the page says when donations are disabled', async () => {
   await runAndFlush(core.donations.refreshAvailability);
   expect(screen.getByText('התרומות אינן זמינות כרגע')).toBeOnTheScreen();
   expect(screen.queryByTestId('donate.submit')).toBeNull();
+});
+
+test('a confirmed payment is announced to screen readers', async () => {
+  await submitAndReturn({status: 'paid'});
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    getTranslation('donate.result.paid.title'),
+  );
 });
