@@ -13,10 +13,11 @@ import Medal from './Medal';
 import {BodyText, Heading} from './text/Text';
 import {useThemedStyles} from './theme';
 import {useAnnouncement} from './useAnnouncement';
+import {useIsLargeText} from './useIsLargeText';
 import {useShareText} from './useShareText';
 
 const DISPLAY_DURATION_MS = 8000;
-const HEADER_HEIGHT = 60;
+const HEADER_HEIGHT = 80;
 const MAX_MESSAGE_COUNT = 2;
 
 /**
@@ -36,6 +37,7 @@ function CelebrationCard({milestones}) {
   const styles = useThemedStyles(createStyles);
   const {achievements} = useCore();
   const shareText = useShareText();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const texts = milestones.slice(0, MAX_MESSAGE_COUNT).map(getMilestoneTexts);
   const [{title, shareContent}] = texts;
@@ -61,7 +63,7 @@ function CelebrationCard({milestones}) {
         testID="celebration"
         entering={FadeInUp.duration(MOTION_DURATION_MS)}
         style={styles.card}>
-        <Medal achievement={milestones[0].achievement} />
+        {!isLargeText && <Medal achievement={milestones[0].achievement} />}
         <View style={styles.texts}>
           <Heading color="accent">{title}</Heading>
           <BodyText>{message}</BodyText>

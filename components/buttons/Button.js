@@ -14,6 +14,7 @@ export default function Button({
   variant = 'filled',
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
@@ -38,6 +39,7 @@ export default function Button({
         weight="bold"
         color={foreground}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </BodyText>

@@ -14,6 +14,7 @@ export default function Chip({
   endIcon,
   variant = 'tonal',
   isLeftToRight,
+  maxFontSizeMultiplier,
   style,
   ...touchableProps
 }) {
@@ -31,6 +32,7 @@ export default function Chip({
           weight="bold"
           color={foreground}
           isLeftToRight={isLeftToRight}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}>
           {label}
         </Caption>

@@ -10,6 +10,7 @@ export default function InputBox({
   endElement,
   isInvalid = false,
   isLeftToRight = false,
+  isBorderSubtle = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -22,6 +23,7 @@ export default function InputBox({
     <View
       style={[
         styles.box,
+        isBorderSubtle && styles.subtle,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}>
@@ -59,13 +61,20 @@ const createStyles = (colors) =>
       alignItems: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
-      borderWidth: 1.5,
-      borderColor: colors.border,
+      borderWidth: 1,
+      borderColor: colors.outline,
       borderRadius: radii.control,
       backgroundColor: colors.surface,
     },
-    focused: {borderColor: colors.primary},
-    invalid: {borderColor: colors.error},
+    subtle: {borderColor: colors.border},
+    focused: {
+      borderColor: colors.primary,
+      boxShadow: `0 0 0 1px ${colors.primary}`,
+    },
+    invalid: {
+      borderColor: colors.error,
+      boxShadow: `0 0 0 1px ${colors.error}`,
+    },
     input: {
       flex: 1,
       minWidth: 0,

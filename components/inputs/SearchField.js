@@ -28,6 +28,7 @@ export default function SearchField({
   return (
     <InputBox
       role="searchbox"
+      isBorderSubtle
       aria-label={label}
       value={value}
       onChangeText={onChangeText}

@@ -4,11 +4,14 @@ import {spacing} from '../../styles/tokens';
 import Touchable from '../buttons/Touchable';
 import Icon from '../Icon';
 import {BodyText, Caption, NameText} from '../text/Text';
+import {useIsLargeText} from '../useIsLargeText';
 
 /**
  * A row: `icon` or `startElement`, `title` over `subtitle`, then `endElement`.
  * With `onPress` the whole row is one control and shows a chevron, so its
- * elements must not be controls. `isName` sets the title in the serif font.
+ * elements must not be controls. `detailElement` is an end element that holds
+ * text: with large text it moves below the subtitle.
+ * `isName` sets the title in the serif font.
  */
 export default function ListRow({
   title,
@@ -17,12 +20,14 @@ export default function ListRow({
   color,
   isName = false,
   startElement,
+  detailElement,
   endElement,
   onPress,
   hasChevron = Boolean(onPress),
   style,
   ...containerProps
 }) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <Icon name={icon} color={color ?? 'primary'} />}
@@ -36,7 +41,11 @@ export default function ListRow({
           </BodyText>
         )}
         {subtitle ? <Caption>{subtitle}</Caption> : null}
+        {isLargeText && detailElement ? (
+          <View style={styles.stackedDetail}>{detailElement}</View>
+        ) : null}
       </View>
+      {!isLargeText && detailElement}
       {endElement}
       {hasChevron && <Icon name="chevron-left" color="textSecondary" />}
     </>
@@ -66,5 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  stackedDetail: {alignItems: 'flex-start'},
   texts: {flex: 1, paddingVertical: spacing.sm},
 });

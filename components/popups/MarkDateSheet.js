@@ -39,7 +39,7 @@ function OpenMarkDateSheet({unitKey, onClose}) {
             testID={`markDate.${date}`}
             icon={date === today ? 'calendar-today' : 'calendar-blank-outline'}
             title={day}
-            endElement={<Caption>{hebrewDate}</Caption>}
+            detailElement={<Caption>{hebrewDate}</Caption>}
             hasChevron={false}
             aria-label={getTranslation('tracks.markDate.optionLabel', {
               day,

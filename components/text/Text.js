@@ -10,6 +10,7 @@ function BaseText({
   weight,
   isCentered,
   isLeftToRight,
+  maxFontSizeMultiplier = 2,
   style,
   ...textProps
 }) {
@@ -17,7 +18,7 @@ function BaseText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         typography[variant],
@@ -31,6 +32,7 @@ function BaseText({
   );
 }
 
+// Larger styles scale less, as the platforms' own do, and stay larger than body text.
 export function PageTitle(props) {
   return (
     <BaseText
@@ -43,11 +45,18 @@ export function PageTitle(props) {
 }
 
 export function Heading(props) {
-  return <BaseText variant="heading" role="heading" {...props} />;
+  return (
+    <BaseText
+      variant="heading"
+      role="heading"
+      maxFontSizeMultiplier={1.7}
+      {...props}
+    />
+  );
 }
 
 export function NameText(props) {
-  return <BaseText variant="name" {...props} />;
+  return <BaseText variant="name" maxFontSizeMultiplier={1.8} {...props} />;
 }
 
 export function BodyText(props) {

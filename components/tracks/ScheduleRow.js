@@ -50,7 +50,7 @@ export default function ScheduleRow({schedule, onChange, style, testID}) {
       title={name}
       subtitle={subtitle}
       style={style}
-      endElement={
+      detailElement={
         <Chip
           testID={testID}
           icon={isFollowed ? undefined : 'plus'}

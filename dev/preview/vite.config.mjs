@@ -1,6 +1,6 @@
 import {transformAsync} from '@babel/core';
 import {fileURLToPath} from 'node:url';
-import {defineConfig, transformWithOxc} from 'vite';
+import {defineConfig, normalizePath, transformWithOxc} from 'vite';
 
 // Libraries publish their browser implementations as `.web.*` files.
 const EXTENSIONS = [
@@ -13,6 +13,14 @@ const WORKLET_PATTERN =
 // In a browser only the callers of these packages need compiled worklets.
 const WORKLET_RUNTIME_PATTERN =
   /node_modules.react-native-(reanimated|worklets)/;
+
+const VIEW_DIRECTORIES = ['components', 'navigation', 'pages'].map((name) =>
+  resolvePath(`../../${name}/`),
+);
+
+function resolvePath(relativePath) {
+  return normalizePath(fileURLToPath(new URL(relativePath, import.meta.url)));
+}
 
 /** Compiles JSX in `.js` files, and worklets, as Metro's Babel preset does. */
 const reactNativeSyntaxPlugin = {
@@ -58,6 +66,19 @@ const checkedStatePlugin = {
   },
 };
 
+/** Gives the app's views a Text that follows the text size setting. */
+const scaledTextPlugin = {
+  name: 'scaled-text',
+  enforce: 'pre',
+  resolveId: {
+    filter: {id: /^react-native-web$/},
+    handler: (source, importer) =>
+      VIEW_DIRECTORIES.some((directory) => importer?.startsWith(directory))
+        ? resolvePath('./scaledText.js')
+        : null,
+  },
+};
+
 const PLUGINS = [reactNativeSyntaxPlugin, checkedStatePlugin];
 
 export default defineConfig(({mode}) => {
@@ -66,9 +87,9 @@ export default defineConfig(({mode}) => {
     __DEV__: String(mode === 'development'),
   };
   return {
-    root: fileURLToPath(new URL('.', import.meta.url)),
+    root: resolvePath('.'),
     cacheDir: '../../node_modules/.cache/vite',
-    plugins: PLUGINS,
+    plugins: [...PLUGINS, scaledTextPlugin],
     define,
     resolve: {
       alias: {'react-native': 'react-native-web'},

@@ -1,4 +1,5 @@
 import {expect, test} from '../support/fixtures';
+import {saveStudyHistory} from '../support/history';
 import {captureScreenshots} from '../support/screenshots';
 import {advanceDays, followSchedule} from '../support/tracks';
 
@@ -31,6 +32,16 @@ async function storeCompletions(app, studyDateByUnitKey) {
     );
     await core.records.save('completions', completions);
   }, studyDateByUnitKey);
+}
+
+function pauseTodayLesson(app) {
+  return app.run(async ({core}) => {
+    const lesson = await core.catalog.getLesson('bavli/temurah/21');
+    await core.playback.playUnit(lesson.unit_key, {
+      positionSeconds: Math.round(lesson.audio_seconds * 0.4),
+    });
+    await core.playback.togglePlay();
+  });
 }
 
 async function capture(page, name, readyTestId) {
@@ -67,14 +78,8 @@ test('a study day', async ({app, page}) => {
     'bavli/temurah/17': '2027-01-07',
     'bavli/temurah/18': '2027-01-08',
   });
-  await app.run(async ({core}) => {
-    await core.settings.update({showDedications: true});
-    const lesson = await core.catalog.getLesson('bavli/temurah/21');
-    await core.playback.playUnit(lesson.unit_key, {
-      positionSeconds: Math.round(lesson.audio_seconds * 0.4),
-    });
-    await core.playback.togglePlay();
-  });
+  await app.run(({core}) => core.settings.update({showDedications: true}));
+  await pauseTodayLesson(app);
   await capture(page, 'tracks', 'today.card.progress');
 
   await page.getByTestId('today.addTrack').scrollIntoViewIfNeeded();
@@ -86,6 +91,30 @@ test('a study day', async ({app, page}) => {
 
   await page.getByTestId('today.card.mark').click();
   await capture(page, 'mark-date', 'markDate.sheet');
+});
+
+test('a long streak and a long backlog', async ({app, page}) => {
+  await app.launch();
+  await saveStudyHistory(app, {dayCount: 400});
+  await followSchedule(app, 'daf_yomi', {started_at: '2027-01-01'});
+  await followSelfPaced(app, 'tanya/likutei-amarim/12');
+  await pauseTodayLesson(app);
+  await capture(page, 'streak', 'today.backlog');
+
+  await followSchedule(app, 'rambam_three_chapters', {
+    started_at: '2026-01-01',
+  });
+  await expect(page.getByTestId('today.backlog.showMore')).toBeVisible();
+  await page
+    .getByTestId('today.backlog')
+    .evaluate((section) => section.scrollIntoView());
+  await capture(page, 'backlog-long', 'today.backlog');
+});
+
+test('recovery from a failed start', async ({app, page}) => {
+  await app.launch();
+  await app.run(({core}) => core.store.setState({app: {status: 'error'}}));
+  await capture(page, 'recovery', 'recovery');
 });
 
 test('a finished day and a finished book', async ({app, page}) => {

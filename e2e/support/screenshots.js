@@ -2,10 +2,13 @@ const path = require('node:path');
 const {default: AxeBuilder} = require('@axe-core/playwright');
 const {expect} = require('@playwright/test');
 const {ROOT_DIRECTORY} = require('../../dev/stack/processes');
+const {findLayoutProblems} = require('./layoutProblems');
 
+const PHONE_SCREEN = {width: 390, height: 844, insets: {top: 47, bottom: 34}};
 const PHONE_SCREENS = [
-  {width: 390, height: 844, insets: {top: 47, bottom: 34}},
+  PHONE_SCREEN,
   {width: 320, height: 640, insets: {top: 24, bottom: 0}},
+  {...PHONE_SCREEN, fontScale: 2},
 ];
 const DESKTOP_SCREENS = [{width: 1280, height: 800}];
 const COLOR_SCHEMES = ['light', 'dark'];
@@ -33,11 +36,18 @@ async function findLabelViolations(page) {
   return violations;
 }
 
-async function findAccessibilityViolations(page) {
-  const violations = [
+async function findAllViolations(page) {
+  return [
     ...(await runAxe(page, {rules: {[LABEL_IN_NAME_RULE]: {enabled: false}}})),
     ...(await findLabelViolations(page)),
   ];
+}
+
+// Only contrast differs between colour schemes.
+async function findAccessibilityViolations(page, isFirstScheme) {
+  const violations = isFirstScheme
+    ? await findAllViolations(page)
+    : await runAxe(page, {runOnly: ['color-contrast']});
   return violations
     .filter(({impact}) => SERIOUS_IMPACTS.includes(impact))
     .flatMap(({id, nodes}) =>
@@ -48,10 +58,53 @@ async function findAccessibilityViolations(page) {
     );
 }
 
+function waitForPaint(page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve)),
+      ),
+  );
+}
+
+/** Resolves once the page has not changed for several frames. A sheet's spring can outlast a transition. */
+function waitForStableLayout(page) {
+  return page.evaluate(
+    async ({stableFrameCount, timeoutMs}) => {
+      const deadline = performance.now() + timeoutMs;
+      let frameCount = 0;
+      const observer = new MutationObserver(() => {
+        frameCount = 0;
+      });
+      observer.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+      while (frameCount < stableFrameCount && performance.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+        frameCount += 1;
+      }
+      observer.disconnect();
+    },
+    {stableFrameCount: 10, timeoutMs: 2000},
+  );
+}
+
+function getImagePath(name, colorScheme, {width, fontScale}) {
+  const variant = fontScale ? 'large-text' : colorScheme;
+  return path.join(
+    ROOT_DIRECTORY,
+    'screenshots',
+    `${name}-${variant}-${width}.png`,
+  );
+}
+
 /**
  * Writes the current state of `page` to screenshots/<name>-<scheme>-<width>.png
- * for each screen and colour scheme. A serious axe finding on the first screen
- * fails the test after every image is written.
+ * for each screen and colour scheme, and once for a screen with a `fontScale`.
+ * A serious axe finding on the first screen, or a layout problem of the app on
+ * any screen, fails the test after every image is written.
  */
 async function captureScreenshots(
   page,
@@ -59,34 +112,48 @@ async function captureScreenshots(
   {screens = PHONE_SCREENS, colorSchemes = COLOR_SCHEMES} = {},
 ) {
   const session = await page.context().newCDPSession(page);
-  async function applyScreen({width, height, insets = {}}) {
+  const isApp = await page.evaluate(() => Boolean(window.keviutPreview));
+
+  async function applyScreen({width, height, insets = {}, fontScale = 1}) {
+    await page.emulateMedia({colorScheme: colorSchemes[0]});
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    await page.evaluate(
+      (scale) => window.keviutPreview?.setFontScale(scale),
+      fontScale,
+    );
     await page.setViewportSize({width, height});
   }
 
+  await page.waitForTimeout(TRANSITION_MS);
   for (const screen of screens) {
     await applyScreen(screen);
-    for (const colorScheme of colorSchemes) {
+    await waitForStableLayout(page);
+    const schemeCount = screen.fontScale ? 1 : colorSchemes.length;
+    for (const colorScheme of colorSchemes.slice(0, schemeCount)) {
       await page.emulateMedia({colorScheme});
-      await page.waitForTimeout(TRANSITION_MS);
-      await page.screenshot({
-        path: path.join(
-          ROOT_DIRECTORY,
-          'screenshots',
-          `${name}-${colorScheme}-${screen.width}.png`,
-        ),
-      });
+      await waitForPaint(page);
+      await page.screenshot({path: getImagePath(name, colorScheme, screen)});
       if (screen === screens[0]) {
         expect
           .soft(
-            await findAccessibilityViolations(page),
+            await findAccessibilityViolations(
+              page,
+              colorScheme === colorSchemes[0],
+            ),
             `accessibility of ${name} (${colorScheme})`,
           )
           .toEqual([]);
       }
     }
+    if (isApp) {
+      expect
+        .soft(
+          await findLayoutProblems(page),
+          `layout of ${name} (${screen.width}, text ×${screen.fontScale ?? 1})`,
+        )
+        .toEqual([]);
+    }
   }
-  await page.emulateMedia({colorScheme: colorSchemes[0]});
   await applyScreen(screens[0]);
 }
 

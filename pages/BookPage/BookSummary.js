@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
+import AccentNote from '../../components/AccentNote';
 import BookCover from '../../components/BookCover';
 import Touchable from '../../components/buttons/Touchable';
 import SegmentedControl from '../../components/inputs/SegmentedControl';
 import Toggle from '../../components/inputs/Toggle';
 import Card from '../../components/layout/Card';
 import ProgressBar from '../../components/ProgressBar';
-import SponsorNote from '../../components/SponsorNote';
 import {BodyText, Caption} from '../../components/text/Text';
 import {selectBookProgress} from '../../data/achievements/selectors';
 import {useCore, useStore} from '../../data/store/context';
@@ -45,7 +45,7 @@ export default function BookSummary({book, follows, tracks, onChooseTrack}) {
         </View>
       </View>
       {book.description_he ? <Caption>{book.description_he}</Caption> : null}
-      {book.sponsor_text ? <SponsorNote text={book.sponsor_text} /> : null}
+      {book.sponsor_text ? <AccentNote>{book.sponsor_text}</AccentNote> : null}
       {book.editions.length > 1 && (
         <SegmentedControl
           testID="book.edition"

@@ -6,6 +6,7 @@ import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/Icon';
 import Divider from '../../components/layout/Divider';
 import {Caption, NameText} from '../../components/text/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {selectProgressByBranchKey} from '../../data/achievements/selectors';
 import {useStore} from '../../data/store/context';
 import {getTranslation} from '../../logic/localization/localization';
@@ -19,6 +20,7 @@ function BranchRow({branch, isExpanded, hasDivider, onToggle, onShowActions}) {
     branch.leaf_count,
   );
   const isCompleted = progress?.isCompleted;
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -31,12 +33,12 @@ function BranchRow({branch, isExpanded, hasDivider, onToggle, onShowActions}) {
           onPress={() => onToggle(branch.key)}
           onLongPress={() => onShowActions(branch)}
           style={styles.toggle}>
-          <NameText style={styles.name}>{branch.label_he}</NameText>
-          {isCompleted ? (
-            <Icon name="check-decagram" color="accent" />
-          ) : (
-            <Caption>{fraction}</Caption>
-          )}
+          <View style={styles.name}>
+            <NameText>{branch.label_he}</NameText>
+            {!isCompleted && isLargeText && <Caption>{fraction}</Caption>}
+          </View>
+          {isCompleted && <Icon name="check-decagram" color="accent" />}
+          {!isCompleted && !isLargeText && <Caption>{fraction}</Caption>}
           <Icon
             name={isExpanded ? 'chevron-up' : 'chevron-down'}
             color="textSecondary"

@@ -9,6 +9,9 @@ import {listUnitKeys} from '../../logic/bookRows';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 
+// The bar does not scroll, and must leave room for the list.
+const MAX_FONT_SCALE = 1.4;
+
 function getRangeTexts({firstSeq, lastSeq}, tree) {
   if (firstSeq === null) {
     return {
@@ -40,8 +43,10 @@ export default function RangeBar({range, tree}) {
     <Card testID="book.range" style={styles.card}>
       <View style={styles.row}>
         <View style={styles.fill}>
-          <BodyText weight="bold">{title}</BodyText>
-          <Caption>{subtitle}</Caption>
+          <BodyText weight="bold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </BodyText>
+          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{subtitle}</Caption>
         </View>
         <IconButton
           testID="book.range.cancel"
@@ -55,6 +60,7 @@ export default function RangeBar({range, tree}) {
           testID="book.range.mark"
           label={getTranslation('book.range.mark')}
           isDisabled={isEmpty}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onPress={range.mark}
           style={styles.fill}
         />
@@ -63,6 +69,7 @@ export default function RangeBar({range, tree}) {
           variant="tonal"
           label={getTranslation('book.range.unmark')}
           isDisabled={isEmpty}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onPress={range.unmark}
           style={styles.fill}
         />

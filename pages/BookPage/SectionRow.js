@@ -35,6 +35,7 @@ export default function SectionRow({
           variant="text"
           icon="unfold-more-horizontal"
           label={earlierLabel}
+          maxFontSizeMultiplier={1.3}
           onPress={onShowEarlier}
         />
       )}

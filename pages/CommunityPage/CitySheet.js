@@ -38,16 +38,14 @@ export default function CitySheet({
         icon={AREA_ICONS[area.kind]}
         title={formatArea(area)}
         color={isSelected ? 'primary' : undefined}
-        endElement={
-          <>
-            {classCount && (
-              <Caption>
-                {getTranslation('common.lessons', {count: classCount})}
-              </Caption>
-            )}
-            {isSelected && <Icon name="check" color="primary" />}
-          </>
+        detailElement={
+          classCount && (
+            <Caption>
+              {getTranslation('common.lessons', {count: classCount})}
+            </Caption>
+          )
         }
+        endElement={isSelected && <Icon name="check" color="primary" />}
         hasChevron={false}
         onPress={onPress}
       />

@@ -26,15 +26,24 @@ export default function ClassCard({item, onPress}) {
         aria-label={undefined}
         startElement={
           <View style={styles.schedule}>
-            <Caption color="primary" weight="semiBold">
+            <Caption
+              color="primary"
+              weight="semiBold"
+              maxFontSizeMultiplier={1.5}>
               {getShortWeekdayName(item.weekday)}
             </Caption>
-            <BodyText color="primary" weight="bold" isLeftToRight>
+            <BodyText
+              color="primary"
+              weight="bold"
+              isLeftToRight
+              maxFontSizeMultiplier={1.5}>
               {item.time}
             </BodyText>
           </View>
         }
-        endElement={distance && <Caption weight="semiBold">{distance}</Caption>}
+        detailElement={
+          distance && <Caption weight="semiBold">{distance}</Caption>
+        }
         hasChevron={distance === null}
         onPress={onPress}
         style={styles.row}

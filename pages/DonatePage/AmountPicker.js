@@ -104,7 +104,11 @@ function AmountOption({label, isSelected, ...touchableProps}) {
       aria-checked={isSelected}
       {...touchableProps}
       style={[styles.option, {backgroundColor: colors[background]}]}>
-      <BodyText weight="bold" color={foreground} isCentered>
+      <BodyText
+        weight="bold"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={1.5}>
         {label}
       </BodyText>
     </Touchable>

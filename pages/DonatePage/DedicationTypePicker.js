@@ -69,5 +69,9 @@ const createStyles = (colors) =>
       boxShadow: `0 2px 8px ${colors.shadow}`,
     },
     selectedCard: {borderColor: colors.primary},
-    content: {alignItems: 'center', gap: spacing.xs},
+    content: {
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
+    },
   });

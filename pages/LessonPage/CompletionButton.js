@@ -54,6 +54,7 @@ export default function CompletionButton({unit, style}) {
         icon={isCompleted ? 'check-circle' : 'check-circle-outline'}
         label={label}
         onPress={isCompleted ? () => setSheetName('completion') : markUnit}
+        maxFontSizeMultiplier={1.5}
         style={styles.mark}
       />
       <View style={[styles.separator, {backgroundColor: colors.surface}]} />
@@ -94,7 +95,6 @@ export default function CompletionButton({unit, style}) {
         <ListRow
           testID="lesson.unmark"
           icon="close-circle-outline"
-          color="error"
           title={getTranslation('lesson.completion.unmark', {count})}
           hasChevron={false}
           onPress={unmarkUnit}

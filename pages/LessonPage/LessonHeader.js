@@ -84,18 +84,20 @@ function AdjacentButton({direction, unit, onPress}) {
         title: unit.title,
       })}
       onPress={() => onPress(unit)}
-      style={[styles.adjacent, isNext && styles.reversed]}>
-      <Icon
-        name={isNext ? 'chevron-left' : 'chevron-right'}
-        size={20}
-        color="primary"
-      />
-      <Caption
-        weight="bold"
-        color="primary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {getTranslation(`lesson.${direction}`)}
-      </Caption>
+      style={styles.adjacent}>
+      <View style={[styles.row, isNext && styles.reversed]}>
+        <Icon
+          name={isNext ? 'chevron-left' : 'chevron-right'}
+          size={20}
+          color="primary"
+        />
+        <Caption
+          weight="bold"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {getTranslation(`lesson.${direction}`)}
+        </Caption>
+      </View>
     </Touchable>
   );
 }
@@ -108,8 +110,6 @@ const styles = StyleSheet.create({
   adjacent: {
     minWidth: 76,
     minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.sm,
   },

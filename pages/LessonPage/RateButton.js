@@ -26,6 +26,7 @@ export default function RateButton() {
         label={`${currentRate}×`}
         aria-label={getTranslation('lesson.rate.label', {rate: currentRate})}
         isLeftToRight
+        maxFontSizeMultiplier={1.3}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 
+import AccentNote from '../../components/AccentNote';
 import BookCover from '../../components/BookCover';
 import CardSegment from '../../components/layout/CardSegment';
 import Divider from '../../components/layout/Divider';
 import ListRow from '../../components/layout/ListRow';
-import SponsorNote from '../../components/SponsorNote';
 import {BodyText} from '../../components/text/Text';
 import {formatNumber} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
@@ -44,7 +44,7 @@ export default function BookRow({row, onOpen}) {
         title={book.title_he}
         subtitle={extent}
         startElement={<BookCover bookKey={book.key} />}
-        endElement={
+        detailElement={
           isStarted && (
             <BodyText
               weight="semiBold"
@@ -58,7 +58,7 @@ export default function BookRow({row, onOpen}) {
         style={styles.row}
       />
       {book.sponsor_text ? (
-        <SponsorNote text={book.sponsor_text} style={styles.sponsor} />
+        <AccentNote style={styles.sponsor}>{book.sponsor_text}</AccentNote>
       ) : null}
     </CardSegment>
   );

@@ -1,20 +1,17 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import AccentNote from '../../components/AccentNote';
 import BookCover from '../../components/BookCover';
 import Touchable from '../../components/buttons/Touchable';
 import SectionTitle from '../../components/layout/SectionTitle';
-import SponsorNote from '../../components/SponsorNote';
 import {Caption} from '../../components/text/Text';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 
-const LARGE_FONT_SCALE = 1.3;
-
 /** The single books, as a row of covers. `books` are `selectBookProgress` entries. */
 export default function BookShelf({books, onOpen}) {
-  const {fontScale} = useWindowDimensions();
-  const columnStyle =
-    fontScale > LARGE_FONT_SCALE ? styles.half : styles.quarter;
+  const columnStyle = useIsLargeText() ? styles.half : styles.quarter;
 
   return (
     <View style={styles.shelf}>
@@ -46,10 +43,10 @@ export default function BookShelf({books, onOpen}) {
       {books
         .filter(({book}) => book.sponsor_text)
         .map(({book}) => (
-          <SponsorNote
-            key={book.key}
-            text={`${book.title_he}: ${book.sponsor_text}`}
-          />
+          <AccentNote
+            key={
+              book.key
+            }>{`${book.title_he}: ${book.sponsor_text}`}</AccentNote>
         ))}
     </View>
   );

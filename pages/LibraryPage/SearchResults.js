@@ -2,14 +2,13 @@ import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 
 import BookCover from '../../components/BookCover';
-import Chip from '../../components/buttons/Chip';
 import Icon from '../../components/Icon';
 import CardSegment from '../../components/layout/CardSegment';
 import Divider from '../../components/layout/Divider';
 import ListRow from '../../components/layout/ListRow';
+import Notice from '../../components/Notice';
 import Skeleton from '../../components/Skeleton';
 import StateView from '../../components/StateView';
-import {Caption} from '../../components/text/Text';
 import {selectBook} from '../../data/catalog/selectors';
 import {selectCompletionsByUnitKey} from '../../data/completions/selectors';
 import {useStore} from '../../data/store/context';
@@ -91,27 +90,21 @@ function ResultRow({result, onOpen}) {
 
 function IncompleteNotice({onRetry}) {
   return (
-    <View testID="library.searchIncomplete" style={styles.notice}>
-      <Caption style={styles.noticeText}>
-        {getTranslation('library.search.incomplete')}
-      </Caption>
-      <Chip
-        icon="refresh"
-        label={getTranslation('common.retry')}
-        onPress={onRetry}
-      />
-    </View>
+    <Notice
+      testID="library.searchIncomplete"
+      icon="cloud-off-outline"
+      message={getTranslation('library.search.incomplete')}
+      action={{label: getTranslation('common.retry'), onPress: onRetry}}
+      style={styles.notice}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   skeleton: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
   },
-  noticeText: {flex: 1},
 });

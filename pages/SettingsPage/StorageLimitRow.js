@@ -20,7 +20,7 @@ export default function StorageLimitRow({limitBytes, onChange}) {
         icon="database-outline"
         title={title}
         aria-label={getTranslation('settings.storageLimitLabel', {size})}
-        endElement={<BodyText color="textSecondary">{size}</BodyText>}
+        detailElement={<BodyText color="textSecondary">{size}</BodyText>}
         onPress={() => setSheetVisible(true)}
       />
       <OptionSheet
