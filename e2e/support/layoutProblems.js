@@ -54,7 +54,11 @@ function findTextProblems() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const {data, parentElement: element} = walker.currentNode;
-    if (!/[א-ת\d]/.test(data) || element.closest('[inert], textarea')) {
+    if (
+      !/[א-ת\d]/.test(data) ||
+      element.closest('[inert], textarea') ||
+      !element.checkVisibility({opacityProperty: true})
+    ) {
       continue;
     }
     if (hasBrokenWord(walker.currentNode)) {

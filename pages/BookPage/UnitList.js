@@ -66,6 +66,8 @@ export default function UnitList({content, header}) {
 
   return (
     <FlashList
+      // FlashList throws when a late layout event names a row that fewer, wider rows removed.
+      key={list.columnCount}
       ref={list.listRef}
       testID="book.list"
       data={list.rows}

@@ -22,6 +22,12 @@ export default function SeekBar({lesson, chosenSeconds, onSeek}) {
   const position = formatClockTime(seconds);
   const remaining = formatClockTime(lesson.audio_seconds - Math.floor(seconds));
 
+  const timeProps = {
+    isLeftToRight: true,
+    maxFontSizeMultiplier: 1.4,
+    style: styles.time,
+  };
+
   function finishDrag(positionSeconds) {
     onSeek(positionSeconds);
     setDraggedSeconds(null);
@@ -45,12 +51,10 @@ export default function SeekBar({lesson, chosenSeconds, onSeek}) {
         onSlidingComplete={finishDrag}
       />
       <View aria-hidden style={styles.times}>
-        <Caption testID="lesson.position" isLeftToRight style={styles.time}>
+        <Caption testID="lesson.position" {...timeProps}>
           {position}
         </Caption>
-        <Caption isLeftToRight style={styles.time}>
-          {`−${remaining}`}
-        </Caption>
+        <Caption {...timeProps}>{`−${remaining}`}</Caption>
       </View>
     </View>
   );

@@ -22,6 +22,7 @@ export default function WeekPicker({weeks, date, onSelectDate}) {
     const week = weeks[weekIndex + step];
     return {
       variant: 'text',
+      maxFontSizeMultiplier: 1.4,
       isDisabled: !week,
       onPress: () =>
         onSelectDate(week[Math.min(getWeekday(date), week.length - 1)].date),

@@ -16,6 +16,8 @@ import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 import DayStrip from './DayStrip';
 
+const MAX_FONT_SCALE = 1.4;
+
 export default function TodayHeader({
   today,
   date,
@@ -38,7 +40,9 @@ export default function TodayHeader({
     <>
       <View style={styles.header}>
         <View style={styles.dates}>
-          <Caption>{formatWeekdayAndCivilDate(date)}</Caption>
+          <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatWeekdayAndCivilDate(date)}
+          </Caption>
           <PageTitle testID="today.date">{formatHebrewDate(date)}</PageTitle>
         </View>
         {hasTracks && (
@@ -56,6 +60,7 @@ export default function TodayHeader({
             testID="today.streak"
             variant="accent"
             icon="fire"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             label={formatDayCount(streakDayCount)}
             aria-label={getTranslation('today.streakLabel', {
               days: formatDayCount(streakDayCount),
