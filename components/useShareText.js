@@ -1,12 +1,16 @@
 import {useCore} from '../data/store/context';
-import {getErrorText} from '../logic/localization/localization';
+import {getTranslation} from '../logic/localization/localization';
 
-/** Returns `shareText({title, message})`, which shows a failure instead of rejecting. */
+/** Returns `shareText({title, message, url?})`, which shows a failure instead of rejecting. */
 export function useShareText() {
-  const {services, snackbar} = useCore();
+  const {services, snackbar, analytics} = useCore();
 
-  return (content) =>
-    services.share
-      .shareText(content)
-      .catch((error) => snackbar.show({message: getErrorText(error)}));
+  return async function shareText(content) {
+    analytics.track('share');
+    try {
+      await services.share.shareText(content);
+    } catch {
+      snackbar.show({message: getTranslation('lesson.shareFailed')});
+    }
+  };
 }

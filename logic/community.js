@@ -2,7 +2,7 @@ import {isValidEmail, normalizeEmail} from './email';
 import {normalizeHebrew} from './hebrewText';
 import {getRequiredTextError, normalizeInput} from './textInput';
 
-export const MAX_JOIN_FIELD_LENGTH = 100;
+const MAX_JOIN_FIELD_LENGTH = 100;
 
 const EARTH_RADIUS_METERS = 6371000;
 const PHONE_SEPARATORS = /[ ().־–-]/g;

@@ -9,7 +9,7 @@ export const MIN_AMOUNT_ILS = 10;
 export const MAX_AMOUNT_ILS = 50000;
 export const MAX_DEDICATION_NAME_LENGTH = 60;
 // The clearing service's limit for both the name and the e-mail address.
-export const MAX_RECEIPT_FIELD_LENGTH = 50;
+const MAX_RECEIPT_FIELD_LENGTH = 50;
 
 // A page stays payable for 24 hours. The last hour is left for completing it.
 const PAGE_REUSE_DURATION_MS = 23 * 60 * 60_000;
@@ -21,7 +21,7 @@ const CURRENCY_SIGNS = /₪|ש["״”]?ח|nis|ils/gi;
 const WHOLE_AMOUNT = /^(\d+|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:[.,]0{1,2})?$/;
 
 /** Returns the ID number padded to nine digits, or null if it is invalid. */
-export function parseIsraeliId(text) {
+function parseIsraeliId(text) {
   const digits = normalizeInput(text).replace(/[ ־–-]/g, '');
   if (!/^\d{1,9}$/.test(digits) || Number(digits) === 0) {
     return null;

@@ -1,3 +1,5 @@
+import {getExponentialDelayMs} from './backoff';
+
 /**
  * @typedef {object} MediaFile
  * @property {'audio' | 'pdf'} kind
@@ -76,13 +78,19 @@ export function resetItem(item) {
 
 /** Marks the item as failed, with a retry delay that doubles on each failure. */
 export function failItem(item, errorCode, nowMs) {
-  const delayMs = FIRST_RETRY_DELAY_MS * 2 ** item.failureCount;
+  const failureCount = item.failureCount + 1;
   return {
     ...item,
     state: 'failed',
     errorCode,
-    failureCount: item.failureCount + 1,
-    retryAtMs: nowMs + Math.min(delayMs, MAX_RETRY_DELAY_MS),
+    failureCount,
+    retryAtMs:
+      nowMs +
+      getExponentialDelayMs(
+        failureCount,
+        FIRST_RETRY_DELAY_MS,
+        MAX_RETRY_DELAY_MS,
+      ),
   };
 }
 

@@ -1,4 +1,4 @@
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 // Whitespace, zero-width characters and the direction marks that right-to-left
 // apps wrap around copied Latin text.

@@ -2,7 +2,7 @@ import {addDays, getIsraelDate} from '../../logic/calendar';
 import {getScheduledSeqs} from '../../logic/schedule';
 
 export const PREVIEW_DAY_COUNT = 30;
-export const SHIFT_DAY_COUNT = 365;
+const SHIFT_DAY_COUNT = 365;
 
 export function getToday() {
   return getIsraelDate(Date.now());

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 
 import {useCore, useStore} from '../../data/store/context';
 import {
@@ -7,6 +7,7 @@ import {
   isDownloaded,
   sumFileBytes,
 } from '../../logic/downloads';
+import {useCatalogLoad} from '../useCatalogLoad';
 
 const sumEntryBytes = (entries) =>
   sumFileBytes(entries.flatMap(({lesson}) => getLessonFiles(lesson)));
@@ -24,26 +25,21 @@ function summarizeEntries(entries, items) {
   };
 }
 
-/** Loads a branch's lessons. `summary` is null while they load, or after `error`. */
+/** Loads a branch's lessons. `summary` is null until they have loaded. */
 export function useBranchDownload(branchKey) {
   const {downloads} = useCore();
   const items = useStore((state) => state.downloads.items);
   const freeBytes = useStore((state) => state.downloads.freeBytes);
-  const [attemptCount, setAttemptCount] = useState(0);
-  const [{title, entries, error}, setResult] = useState({});
-
-  useEffect(() => {
-    let isCurrent = true;
-    setResult({});
-    downloads.refreshFreeBytes();
-    downloads
-      .loadBranchLessons(branchKey)
-      .catch((loadError) => ({error: loadError}))
-      .then((result) => isCurrent && setResult(result));
-    return () => {
-      isCurrent = false;
-    };
-  }, [attemptCount, branchKey, downloads]);
+  const {
+    value: {title, entries} = {},
+    error,
+    retry,
+  } = useCatalogLoad(
+    useCallback(() => {
+      downloads.refreshFreeBytes();
+      return downloads.loadBranchLessons(branchKey);
+    }, [branchKey, downloads]),
+  );
 
   const summary = useMemo(
     () => (entries ? summarizeEntries(entries, items) : null),
@@ -59,7 +55,7 @@ export function useBranchDownload(branchKey) {
       Boolean(summary) &&
       freeBytes !== null &&
       !hasEnoughStorage(freeBytes, summary.unsavedBytes),
-    retryLoad: () => setAttemptCount(attemptCount + 1),
+    retryLoad: retry,
     requestDownload: () => downloads.enqueueMany(entries),
     removeDownloads: () =>
       downloads.removeMany(entries.map(({lesson}) => lesson.id)),

@@ -31,10 +31,10 @@ export default function SelfPacedForm({form, onPickUnit, onDone}) {
     onDone();
   }
 
-  if (form.loadStatus === 'loading') {
+  if (!form.isLoaded && !form.error) {
     return <Skeleton height={200} />;
   }
-  if (form.loadStatus === 'error' || !form.startUnit) {
+  if (!form.isLoaded || !form.startUnit) {
     return (
       <>
         <Caption color="error">

@@ -1,8 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useState} from 'react';
 
 import {getBookTree, selectUnit} from '../../data/catalog/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {getSelfPacedFollowId} from '../../logic/tracks';
+import {useCatalogLoad} from '../useCatalogLoad';
 
 function selectFirstUnit(state, bookKey) {
   const tree = getBookTree(state.catalog, bookKey);
@@ -20,26 +21,29 @@ export default function useSelfPacedForm(bookKey, initialUnitKey) {
     initialUnitKey ?? follow?.start_unit_key,
   );
   const [unitsPerDay, setUnitsPerDay] = useState(follow?.units_per_day ?? 1);
-  const [loadStatus, setLoadStatus] = useState('loading');
+
   const startUnit = useStore(
     (state) =>
       (startUnitKey && selectUnit(state, startUnitKey)) ??
       selectFirstUnit(state, bookKey),
   );
 
-  useEffect(() => {
-    if (loadStatus === 'loading') {
-      catalog.loadBook(bookKey).then(
-        () => setLoadStatus('ready'),
-        () => setLoadStatus('error'),
-      );
-    }
-  }, [catalog, bookKey, loadStatus]);
+  const {
+    value: isLoaded,
+    error,
+    retry,
+  } = useCatalogLoad(
+    useCallback(
+      () => catalog.loadBook(bookKey).then(() => true),
+      [catalog, bookKey],
+    ),
+  );
 
   return {
     follow,
-    loadStatus,
-    retryLoad: () => setLoadStatus('loading'),
+    isLoaded,
+    error,
+    retryLoad: retry,
     startUnit,
     setStartUnitKey,
     unitsPerDay,

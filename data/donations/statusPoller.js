@@ -1,4 +1,4 @@
-export const WAIT_DURATION_MS = 15_000;
+const WAIT_DURATION_MS = 15_000;
 const WAITING_INTERVAL_MS = 2_000;
 const DELAYED_INTERVAL_MS = 10_000;
 // The server fails a donation that is unconfirmed for this long.

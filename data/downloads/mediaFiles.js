@@ -1,7 +1,7 @@
 import {hasEnoughStorage} from '../../logic/downloads';
+import {REQUEST_TIMEOUT_MS} from '../api/client';
 import {selectPlayingLessonId, selectReferencedPaths} from './selectors';
 
-const STALL_TIMEOUT_MS = 20_000;
 const HTTP_OK = 200;
 
 export class DownloadError extends Error {
@@ -45,7 +45,7 @@ export function createMediaFiles({store, slice, services, api}) {
       .download({
         url: api.getMediaUrl(file.path),
         fileName,
-        stallTimeoutMs: STALL_TIMEOUT_MS,
+        stallTimeoutMs: REQUEST_TIMEOUT_MS,
         signal,
         onProgress,
       })

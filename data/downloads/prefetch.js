@@ -2,6 +2,7 @@ import {addDays} from '../../logic/calendar';
 import {createItem, planEviction} from '../../logic/downloads';
 import {selectCompletionsByUnitKey} from '../completions/selectors';
 import {selectScheduleDate} from '../device/selectors';
+import {serializeCalls} from '../serializeCalls';
 import {
   selectItems,
   selectLastPlayedMs,
@@ -20,9 +21,6 @@ export function createPrefetcher({
   itemStore,
   mediaFiles,
 }) {
-  let lastRun = Promise.resolve();
-  let isRunWaiting = false;
-
   /** The listed units of the prefetch window, earliest day first. */
   async function getWindowUnits() {
     const today = selectScheduleDate(store.getState());
@@ -78,7 +76,6 @@ export function createPrefetcher({
   }
 
   async function updateWindow() {
-    isRunWaiting = false;
     await records.waitUntilLoaded();
     const units = await getWindowUnits();
     const windowUnitKeys = new Set(units.map(({key}) => key));
@@ -89,17 +86,6 @@ export function createPrefetcher({
     await mediaFiles.removeUnusedFiles();
   }
 
-  /**
-   * Calls made during a run share one further run. Never rejects: when the
-   * window cannot be loaded nothing changes, and the next catalog refresh retries.
-   */
-  function run() {
-    if (!isRunWaiting) {
-      isRunWaiting = true;
-      lastRun = lastRun.then(updateWindow).catch(() => {});
-    }
-    return lastRun;
-  }
-
-  return {run};
+  // When the window cannot be loaded nothing changes, and the next catalog refresh retries.
+  return {run: serializeCalls(() => updateWindow().catch(() => {}))};
 }

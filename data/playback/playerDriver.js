@@ -1,4 +1,4 @@
-const STALL_TIMEOUT_MS = 20000;
+import {REQUEST_TIMEOUT_MS} from '../api/client';
 
 /**
  * Wraps the audio player service: runs its commands in order, restores the rate
@@ -25,7 +25,7 @@ export function createPlayerDriver({audioPlayer, getRate, onEvent}) {
     stallTimer ??= setTimeout(() => {
       pause();
       handleEvent({type: 'timeout'});
-    }, STALL_TIMEOUT_MS);
+    }, REQUEST_TIMEOUT_MS);
   }
 
   function isStale({type}) {

@@ -1,5 +1,6 @@
 import {shallow} from 'zustand/shallow';
 
+import {serializeCalls} from '../serializeCalls';
 import {createSlice} from '../store/createSlice';
 import {createReminderContentGetter} from './reminderContent';
 
@@ -34,8 +35,7 @@ export function createRemindersController({
     createReminderContentGetter({store, services, tracks}),
   );
   notifier.setPressListener(() => pageRequests.open('Today'));
-  let lastRefresh = Promise.resolve();
-  let isRefreshQueued = false;
+
   let unsubscribe = null;
 
   async function applySettings() {
@@ -53,17 +53,10 @@ export function createRemindersController({
     return isExact ? 'exact' : 'inexact';
   }
 
-  /** Refills the pending reminders; never rejects. Runs do not overlap, and waiting calls share one. */
-  function refresh() {
-    if (!isRefreshQueued) {
-      isRefreshQueued = true;
-      lastRefresh = lastRefresh.then(async () => {
-        isRefreshQueued = false;
-        slice.set({status: await applySettings().catch(() => 'failed')});
-      });
-    }
-    return lastRefresh;
-  }
+  /** Refills the pending reminders. Never rejects. */
+  const refresh = serializeCalls(async () => {
+    slice.set({status: await applySettings().catch(() => 'failed')});
+  });
 
   async function enable(reminderTime) {
     // A failed prompt leaves the permission refused, which the refresh reports.

@@ -1,5 +1,6 @@
 import {getBackoffDelayMs} from '../../logic/backoff';
 import {selectAccountStatus, selectIsSignedIn} from '../account/selectors';
+import {serializeCalls} from '../serializeCalls';
 import {createSlice} from '../store/createSlice';
 import {exchangeRecords} from './exchangeRecords';
 
@@ -10,8 +11,7 @@ export const POSITION_UPLOAD_DELAY_MS = 60 * 1000;
 export function createSyncController({store, services, api, records}) {
   const slice = createSlice(store, 'sync', {status: 'idle'});
   const invalidRecords = new WeakSet();
-  let lastRun = Promise.resolve();
-  let queuedRun = null;
+
   let timer = null;
   let failureCount = 0;
   let isStopped = false;
@@ -38,7 +38,6 @@ export function createSyncController({store, services, api, records}) {
   async function runSync() {
     await records.waitUntilLoaded();
     await waitUntilSessionIsKnown();
-    queuedRun = null;
     cancelTimer();
     if (isStopped || !selectIsSignedIn(store.getState())) {
       failureCount = 0;
@@ -67,13 +66,7 @@ export function createSyncController({store, services, api, records}) {
    *
    * @returns {Promise<boolean>} Whether it succeeded; false when not signed in.
    */
-  function syncNow() {
-    if (!queuedRun) {
-      queuedRun = lastRun.then(runSync);
-      lastRun = queuedRun;
-    }
-    return queuedRun;
-  }
+  const syncNow = serializeCalls(runSync);
 
   function scheduleSync(delayMs) {
     if (!isStopped) {

@@ -5,11 +5,11 @@ import IconButton from '../../components/buttons/IconButton';
 import Skeleton from '../../components/Skeleton';
 import {Caption} from '../../components/text/Text';
 import {useTheme} from '../../components/theme';
+import {REQUEST_TIMEOUT_MS} from '../../data/api/client';
 import {useCore} from '../../data/store/context';
 import {getTranslation} from '../../logic/localization/localization';
 import {lightColors, radii, spacing} from '../../styles/tokens';
 
-const LOAD_TIMEOUT_MS = 20000;
 const MAX_SCALE = 5;
 
 /** The lesson's PDF with its page count. `onError` receives `timeout` or `failed`. */
@@ -65,7 +65,7 @@ function Reader({lesson, title, uri, onError}) {
     if (pageCount !== null) {
       return undefined;
     }
-    const timer = setTimeout(() => setErrorCode('timeout'), LOAD_TIMEOUT_MS);
+    const timer = setTimeout(() => setErrorCode('timeout'), REQUEST_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [pageCount]);
 

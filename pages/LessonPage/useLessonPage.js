@@ -2,6 +2,7 @@ import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
+import {useShareText} from '../../components/useShareText';
 import {selectBook} from '../../data/catalog/selectors';
 import {selectIsInPlayer, selectIsPlaying} from '../../data/playback/selectors';
 import {useCore, useStore} from '../../data/store/context';
@@ -46,7 +47,8 @@ function useFullScreen(canBeFullScreen) {
 
 export function useLessonPage(unitKey, routeEdition) {
   const navigation = useNavigation();
-  const {store, services, snackbar, analytics, tracks} = useCore();
+  const {store, services, tracks} = useCore();
+  const shareText = useShareText();
   // Reopening the lesson in the player shows the recording that is playing.
   const [edition] = useState(() => {
     const {lesson} = store.getState().playback;
@@ -96,17 +98,12 @@ export function useLessonPage(unitKey, routeEdition) {
     [store, unitKey, showUnit],
   );
 
-  async function shareLesson() {
-    analytics.track('share');
-    try {
-      await services.share.shareText({
-        title: unit.title,
-        message: getTranslation('lesson.shareMessage', {title: unit.title}),
-        url: `${services.config.apiUrl}/learn/${unit.key}`,
-      });
-    } catch {
-      snackbar.show({message: getTranslation('lesson.shareFailed')});
-    }
+  function shareLesson() {
+    return shareText({
+      title: unit.title,
+      message: getTranslation('lesson.shareMessage', {title: unit.title}),
+      url: `${services.config.apiUrl}/learn/${unit.key}`,
+    });
   }
 
   const editionName =
