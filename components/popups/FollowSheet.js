@@ -10,7 +10,7 @@ import {Caption, NameText} from '../text/Text';
 import ScheduleRow from '../tracks/ScheduleRow';
 import SelfPacedForm from '../tracks/SelfPacedForm';
 import UnitPicker from '../tracks/UnitPicker';
-import useSelfPacedForm from '../tracks/useSelfPacedForm';
+import {useSelfPacedForm} from '../tracks/useSelfPacedForm';
 import Sheet from './Sheet';
 
 /** Follows and unfollows a book's schedules and its self-paced track, which `startUnitKey` presets. */
@@ -22,11 +22,12 @@ function OpenFollowSheet({bookKey, startUnitKey, onClose}) {
   const book = useStore((state) => selectBook(state, bookKey));
   const schedules = useStore((state) => state.catalog.schedules);
   const form = useSelfPacedForm(bookKey, startUnitKey);
-  const [isPickingUnit, setIsPickingUnit] = useState(false);
+  const [pickerBranchKey, setPickerBranchKey] = useState(null);
+  const isPickingUnit = pickerBranchKey !== null;
 
   function selectStartUnit(unitKey) {
     form.setStartUnitKey(unitKey);
-    setIsPickingUnit(false);
+    setPickerBranchKey(null);
   }
 
   return (
@@ -43,8 +44,10 @@ function OpenFollowSheet({bookKey, startUnitKey, onClose}) {
         <UnitPicker
           bookKey={bookKey}
           selectedUnitKey={form.startUnit.key}
+          branchKey={pickerBranchKey}
+          onOpenBranch={setPickerBranchKey}
           onSelect={selectStartUnit}
-          onCancel={() => setIsPickingUnit(false)}
+          onCancel={() => setPickerBranchKey(null)}
         />
       ) : (
         <>
@@ -69,7 +72,7 @@ function OpenFollowSheet({bookKey, startUnitKey, onClose}) {
             </View>
             <SelfPacedForm
               form={form}
-              onPickUnit={() => setIsPickingUnit(true)}
+              onPickUnit={() => setPickerBranchKey(bookKey)}
               onDone={onClose}
             />
           </View>

@@ -10,6 +10,8 @@ import {Caption, Heading} from '../text/Text';
 import {useThemedStyles} from '../theme';
 
 const MAX_HEIGHT_RATIO = 0.72;
+// Critically damped, and at rest in about 200 ms.
+const OPEN_SPRING = {mass: 1, stiffness: 900, damping: 60};
 
 /**
  * A bottom sheet whose children are mounted only while `isVisible`. They scroll
@@ -48,6 +50,7 @@ function OpenSheet({
       ref={sheetRef}
       gestureEnabled
       animated={!isMotionReduced}
+      openAnimationConfig={OPEN_SPRING}
       defaultOverlayOpacity={0.5}
       onClose={() => onClose()}
       backdropProps={{accessible: false, focusable: false}}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useStore} from '../../data/store/context';
@@ -18,11 +17,12 @@ function getShortLabel(leaf) {
 /** Browses a loaded book's listed branches, one level at a time. Going back from the root calls `onCancel`. */
 export default function UnitPicker({
   bookKey,
+  branchKey,
   selectedUnitKey,
+  onOpenBranch,
   onSelect,
   onCancel,
 }) {
-  const [branchKey, setBranchKey] = useState(bookKey);
   const outline = useStore((state) => state.catalog.outlines[bookKey]);
   const leaves = useStore(
     (state) => state.catalog.leavesByBranchKey[branchKey],
@@ -43,7 +43,7 @@ export default function UnitPicker({
         onPress={() =>
           branchKey === bookKey
             ? onCancel()
-            : setBranchKey(getParentKey(branchKey))
+            : onOpenBranch(getParentKey(branchKey))
         }
       />
       <View
@@ -70,7 +70,7 @@ export default function UnitPicker({
           testID={`follow.picker.${child.key}`}
           isName
           title={child.label_he}
-          onPress={() => setBranchKey(child.key)}
+          onPress={() => onOpenBranch(child.key)}
         />
       ))}
     </View>

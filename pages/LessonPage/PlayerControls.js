@@ -26,7 +26,10 @@ export default function PlayerControls({unit, lesson, isOtherEdition}) {
       {isOtherEdition && (
         <View testID="lesson.otherEdition" style={styles.notice}>
           <Icon name="information-outline" size={20} color="accent" />
-          <Caption color="accent" style={styles.fill}>
+          <Caption
+            color="accent"
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}>
             {getTranslation(`lesson.otherEdition.${lesson.edition}`)}
           </Caption>
         </View>
@@ -34,12 +37,16 @@ export default function PlayerControls({unit, lesson, isOtherEdition}) {
       {transport.errorCode && (
         <View testID="lesson.playbackError" style={styles.notice}>
           <Icon name="alert-circle-outline" size={20} color="error" />
-          <ErrorText weight="bold" style={styles.fill}>
+          <ErrorText
+            weight="bold"
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}>
             {getTranslation(`lesson.errors.${transport.errorCode}`)}
           </ErrorText>
           <Chip
             testID="lesson.retry"
             icon="refresh"
+            maxFontSizeMultiplier={1.4}
             label={getTranslation('common.retry')}
             onPress={transport.togglePlay}
           />
