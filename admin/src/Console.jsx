@@ -14,7 +14,7 @@ import achievements from './resources/achievements';
 import auditEntries from './resources/auditEntries';
 import books from './resources/books/books';
 import classes from './resources/classes';
-import dedications from './resources/dedications';
+import dedications from './resources/dedications/dedications';
 import groupLinks from './resources/groupLinks';
 import joinRequests from './resources/joinRequests';
 import lessons from './resources/lessons/lessons';

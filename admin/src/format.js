@@ -29,6 +29,14 @@ export function toChoices(labelsById) {
   return Object.entries(labelsById).map(([id, name]) => ({id, name}));
 }
 
+/** `{paid: {label, tone}}` → the `choices` of a react-admin input. */
+export function toStatusChoices(statusesById) {
+  return Object.entries(statusesById).map(([id, {label}]) => ({
+    id,
+    name: label,
+  }));
+}
+
 /** The route of a resource's list with `filter` applied. */
 export function getListPath(resource, filter) {
   return `/${resource}?${new URLSearchParams({filter: JSON.stringify(filter)})}`;

@@ -1,6 +1,7 @@
 import {
   getRelativePath,
   groupRows,
+  isAlreadyStored,
   mergeMatches,
 } from '../../admin/src/pages/UploadPage/uploadRows';
 
@@ -74,4 +75,15 @@ test('a file with candidate units is ambiguous', () => {
       createRows([createMatch('12.mp3', {unit: null, candidates: [UNIT]})]),
     ),
   ).toEqual(['ambiguous']);
+});
+
+test('a file that can no longer be read fails with a Hebrew message', async () => {
+  const file = {
+    size: 1,
+    arrayBuffer: () => Promise.reject(new Error('NotReadableError')),
+  };
+
+  await expect(
+    isAlreadyStored({file, stored: {byte_count: 1}}),
+  ).rejects.toThrow('אי אפשר לקרוא את הקובץ');
 });

@@ -40,7 +40,11 @@ export function uploadLessonFile({
         : rejectWith(request.response?.code, request.status);
     request.onerror = () => rejectWith('network_error');
     request.onabort = () => reject(signal.reason);
-    signal?.addEventListener('abort', () => request.abort());
+    // One signal serves thousands of uploads, so it must not retain the finished ones.
+    const abortRequest = () => request.abort();
+    signal?.addEventListener('abort', abortRequest);
+    request.onloadend = () =>
+      signal?.removeEventListener('abort', abortRequest);
     request.send(file);
   });
 }

@@ -1,7 +1,14 @@
 import CloudUploadIcon from '@mui/icons-material/CloudUploadOutlined';
 import HomeIcon from '@mui/icons-material/HomeOutlined';
 import {Box, Button, Divider, Typography} from '@mui/material';
-import {AppBar, Layout, Menu, TitlePortal, useGetIdentity, useLogout} from 'react-admin';
+import {
+  AppBar,
+  Layout,
+  Menu,
+  TitlePortal,
+  useGetIdentity,
+  useLogout,
+} from 'react-admin';
 
 const menuDivider = <Divider aria-hidden sx={{mx: 2, my: 1}} />;
 
@@ -37,8 +44,12 @@ function SignOut() {
 
   return (
     <>
-      <Typography variant="body2" noWrap sx={{mx: 2}}>{identity?.fullName}</Typography>
-      <Button color="inherit" onClick={() => logout()}>יציאה</Button>
+      <Typography variant="body2" noWrap sx={{mx: 2}}>
+        {identity?.fullName}
+      </Typography>
+      <Button color="inherit" onClick={() => logout()}>
+        יציאה
+      </Button>
     </>
   );
 }

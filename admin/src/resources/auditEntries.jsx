@@ -85,7 +85,11 @@ export default {
         />
         <DataTable.Col
           label="בידי"
-          render={(entry) => <bdi style={{whiteSpace: 'nowrap'}}>{entry.editor_email ?? 'פקודת ניהול'}</bdi>}
+          render={(entry) => (
+            <bdi style={{whiteSpace: 'nowrap'}}>
+              {entry.editor_email ?? 'פקודת ניהול'}
+            </bdi>
+          )}
         />
         <DataTable.Col
           label="פעולה"

@@ -81,7 +81,12 @@ export default function FileRow({row, queue, onPickUnit, style}) {
   return (
     <Box role="listitem" aria-label={row.name} style={style} sx={ROW_STYLE}>
       <Typography variant="body2" noWrap title={row.name}>
-        {row.name.split('/').map((segment, index) => (<Fragment key={index}>{index > 0 && ' › '}<bdi>{segment}</bdi></Fragment>))}
+        {row.name.split('/').map((segment, index) => (
+          <Fragment key={index}>
+            {index > 0 && ' › '}
+            <bdi>{segment}</bdi>
+          </Fragment>
+        ))}
       </Typography>
       <Typography variant="body2" color="textSecondary">
         {formatBytes(row.file.size)}

@@ -1,3 +1,5 @@
+import {getErrorMessage} from '../../localization/errorMessages';
+
 /**
  * @typedef {object} UploadRow
  * @property {string} name The file's relative path; identifies the row.
@@ -95,15 +97,19 @@ export function groupRows(rows) {
   };
 }
 
+// The browser refuses to read a file that was moved or changed after it was chosen.
+function readFile(file) {
+  return file.arrayBuffer().catch((cause) => {
+    throw new Error(getErrorMessage('file_unreadable'), {cause});
+  });
+}
+
 /** True when the server already has exactly this file for the row's unit. */
 export async function isAlreadyStored({file, stored}) {
   if (stored?.byte_count !== file.size) {
     return false;
   }
-  const digest = await crypto.subtle.digest(
-    'SHA-256',
-    await file.arrayBuffer(),
-  );
+  const digest = await crypto.subtle.digest('SHA-256', await readFile(file));
   const hexDigest = Array.from(new Uint8Array(digest), (byte) =>
     byte.toString(16).padStart(2, '0'),
   ).join('');

@@ -4,11 +4,12 @@ import {CheckboxGroupInput, DataTable, regex, required} from 'react-admin';
 import {formatNumber} from '../../../../logic/format';
 import {InputRow, LimitedTextInput} from '../../components/inputs';
 import {
+  SEARCH_FILTER,
   CreatePage,
   EditPage,
   EmptyList,
+  FormToolbar,
   ListPage,
-  SEARCH_FILTER,
 } from '../../components/ResourcePages';
 import {toChoices} from '../../format';
 import {EDITION_LABELS} from '../../localization/labels';
@@ -126,7 +127,13 @@ export default {
     </CreatePage>
   ),
   edit: (
-    <EditPage aside={<UnitTree />} redirect={false} sx={EDIT_STYLE}>
+    <EditPage
+      toolbar={
+        <FormToolbar deleteWarning="גם מבנה הספר ולוחות הלימוד שלו יימחקו. אי אפשר לבטל מחיקה." />
+      }
+      aside={<UnitTree />}
+      redirect={false}
+      sx={EDIT_STYLE}>
       {inputs}
     </EditPage>
   ),

@@ -9,16 +9,11 @@ import {
   SEARCH_FILTER,
 } from '../../components/ResourcePages';
 import StatusChip from '../../components/StatusChip';
-import {formatDateTime, toChoices} from '../../format';
+import {formatDateTime, toChoices, toStatusChoices} from '../../format';
 import {EDITION_LABELS} from '../../localization/labels';
 import LessonPage from './LessonPage';
 import {LESSON_STATUSES} from './lessonStatuses';
 import {PublishButton, UnpublishButton} from './publishButtons';
-
-const STATUS_CHOICES = Object.entries(LESSON_STATUSES).map(([id, {label}]) => ({
-  id,
-  name: label,
-}));
 
 const filters = [
   SEARCH_FILTER,
@@ -34,7 +29,7 @@ const filters = [
     key="status"
     source="status"
     label="מצב"
-    choices={STATUS_CHOICES}
+    choices={toStatusChoices(LESSON_STATUSES)}
     alwaysOn
   />,
 ];

@@ -28,7 +28,13 @@ function createDayRow({date, seqs}, leaves) {
     formatWeekdayAndCivilDate(date),
     formatHebrewDate(date),
     formatLeaves(dayLeaves),
-    isLessonMissing ? <StatusChip label="חסרה" tone="warning" /> : dayLeaves.some(leaf => leaf.is_visible) && <StatusChip label="מוכנה" tone="positive" />,
+    isLessonMissing ? (
+      <StatusChip label="חסרה" tone="warning" />
+    ) : (
+      dayLeaves.some((leaf) => leaf.is_visible) && (
+        <StatusChip label="מוכנה" tone="positive" />
+      )
+    ),
   ];
 }
 
