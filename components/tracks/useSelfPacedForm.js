@@ -11,7 +11,7 @@ function selectFirstUnit(state, bookKey) {
 }
 
 /** The draft of a book's self-paced track. It starts from `initialUnitKey`, the active follow, or the first unit. */
-export default function useSelfPacedForm(bookKey, initialUnitKey) {
+export function useSelfPacedForm(bookKey, initialUnitKey) {
   const {catalog, tracks} = useCore();
   const record = useStore((state) =>
     state.records.follows.get(getSelfPacedFollowId(bookKey)),

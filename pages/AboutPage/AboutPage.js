@@ -16,7 +16,7 @@ import {
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 import LicenseSheet from './LicenseSheet';
-import useAboutPage from './useAboutPage';
+import {useAboutPage} from './useAboutPage';
 
 export default function AboutPage() {
   const {versionText, licenses, selectedLicense, selectLicense} =

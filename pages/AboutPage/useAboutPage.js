@@ -5,7 +5,7 @@ import {useCore} from '../../data/store/context';
 import {isolateLeftToRight} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
 
-export default function useAboutPage() {
+export function useAboutPage() {
   const {appVersion} = useCore().services.config;
   const [selectedLicense, selectLicense] = useState(null);
 

@@ -6,7 +6,7 @@ import ListRow from '../../components/layout/ListRow';
 import Page from '../../components/layout/Page';
 import {useThemedStyles} from '../../components/theme';
 import {getTranslation} from '../../logic/localization/localization';
-import useMorePage from './useMorePage';
+import {useMorePage} from './useMorePage';
 
 export default function MorePage() {
   const styles = useThemedStyles(createStyles);

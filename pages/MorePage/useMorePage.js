@@ -2,7 +2,7 @@ import {useOpenPage} from '../../components/useOpenPage';
 import {getTranslation} from '../../logic/localization/localization';
 
 /** Returns a function that gives the props of the row for a page. */
-export default function useMorePage() {
+export function useMorePage() {
   const openPage = useOpenPage();
 
   return function getRowProps(pageName) {

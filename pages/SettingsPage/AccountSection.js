@@ -8,7 +8,7 @@ import {useOpenPage} from '../../components/useOpenPage';
 import {isolateLeftToRight} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
 import SyncRow from './SyncRow';
-import useAccountSection from './useAccountSection';
+import {useAccountSection} from './useAccountSection';
 
 export default function AccountSection() {
   const section = useAccountSection();

@@ -14,7 +14,7 @@ import AccountSection from './AccountSection';
 import ReminderCard from './ReminderCard';
 import StorageLimitRow from './StorageLimitRow';
 import ToggleRow from './ToggleRow';
-import useSettingsPage from './useSettingsPage';
+import {useSettingsPage} from './useSettingsPage';
 
 const THEMES = ['automatic', 'light', 'dark'];
 const REGIONS = ['israel', 'diaspora'];

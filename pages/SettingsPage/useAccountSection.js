@@ -4,7 +4,7 @@ import {useCore, useStore} from '../../data/store/context';
 import {getAccountErrorText} from '../../logic/accountText';
 import {getTranslation} from '../../logic/localization/localization';
 
-export default function useAccountSection() {
+export function useAccountSection() {
   const {account, snackbar, store} = useCore();
   const {status, email} = useStore((state) => state.account);
   // `name` is `signOut`, `discard` or `delete`.

@@ -1,7 +1,7 @@
 import {useCore, useStore} from '../../data/store/context';
 import {getTranslation} from '../../logic/localization/localization';
 
-export default function useSettingsPage() {
+export function useSettingsPage() {
   const {update} = useCore().settings;
   const settings = useStore((state) => state.settings);
 

@@ -8,7 +8,7 @@ import {formatClockTime, isolateLeftToRight} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 import CodeInput from './CodeInput';
-import useSignInCodePage from './useSignInCodePage';
+import {useSignInCodePage} from './useSignInCodePage';
 
 export default function SignInCodePage() {
   const page = useSignInCodePage();

@@ -8,7 +8,7 @@ const SECOND_MS = 1000;
  * Counts down from `durationSeconds`, starting at mount. It reads the clock,
  * because timers stop while the learner is in the mail app.
  */
-export default function useCountdown(durationSeconds) {
+export function useCountdown(durationSeconds) {
   const {clock} = useCore().services;
   const [startedAtMs, setStartedAtMs] = useState(() => clock.now());
   const [nowMs, setNowMs] = useState(startedAtMs);

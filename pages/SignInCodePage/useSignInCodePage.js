@@ -5,12 +5,12 @@ import {useCore} from '../../data/store/context';
 import {getAccountErrorText} from '../../logic/accountText';
 import {getTranslation} from '../../logic/localization/localization';
 import {SIGN_IN_CODE_LENGTH, normalizeSignInCode} from '../../logic/signInCode';
-import useCountdown from './useCountdown';
+import {useCountdown} from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 60;
 const CODE_ERRORS = ['invalid_code', 'too_many_attempts'];
 
-export default function useSignInCodePage() {
+export function useSignInCodePage() {
   const {account, snackbar} = useCore();
   const {email} = useRoute().params;
   const navigation = useNavigation();

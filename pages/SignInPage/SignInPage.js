@@ -2,7 +2,7 @@ import Button from '../../components/buttons/Button';
 import FormTextField from '../../components/inputs/FormTextField';
 import SignInLayout from '../../components/signIn/SignInLayout';
 import {getTranslation} from '../../logic/localization/localization';
-import useSignInPage from './useSignInPage';
+import {useSignInPage} from './useSignInPage';
 
 export default function SignInPage() {
   const {control, validateEmail, isExpired, isSubmitting, submit, skip} =

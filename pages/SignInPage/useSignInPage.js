@@ -15,7 +15,7 @@ function validateEmail(text) {
   return isValidEmail(text) || getTranslation('account.errors.invalid_request');
 }
 
-export default function useSignInPage() {
+export function useSignInPage() {
   const {account} = useCore();
   const navigation = useNavigation();
   const openPage = useOpenPage();

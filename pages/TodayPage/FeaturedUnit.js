@@ -10,9 +10,9 @@ import {FEATURED_COLORS} from './cardColors';
 import CoverButton from './CoverButton';
 import ListeningBar from './ListeningBar';
 import {formatLessonLength, getLessonState, joinDetails} from './unitDetails';
-import useIsNarrow from './useIsNarrow';
-import useMarkProps from './useMarkProps';
-import useUnitLesson from './useUnitLesson';
+import {useIsNarrow} from './useIsNarrow';
+import {useMarkProps} from './useMarkProps';
+import {useUnitLesson} from './useUnitLesson';
 
 // A longer title would take three lines at the page-title size.
 const MAX_LARGE_TITLE_LENGTH = 18;

@@ -17,7 +17,7 @@ import RegionOffer from './RegionOffer';
 import TodayHeader from './TodayHeader';
 import TrackCard from './TrackCard';
 import TrackSkeleton from './TrackSkeleton';
-import useTodayPage from './useTodayPage';
+import {useTodayPage} from './useTodayPage';
 
 export default function TodayPage() {
   const {colors} = useTheme();

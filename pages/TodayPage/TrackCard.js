@@ -15,7 +15,7 @@ import TrackFooter from './TrackFooter';
 import TrackSkeleton from './TrackSkeleton';
 import {joinDetails} from './unitDetails';
 import UnitRow from './UnitRow';
-import useIsNarrow from './useIsNarrow';
+import {useIsNarrow} from './useIsNarrow';
 
 // The book's title joins the track's name only while both fit on one line.
 const MAX_OVERLINE_LENGTH = 28;

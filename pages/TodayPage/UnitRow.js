@@ -7,8 +7,8 @@ import {getTranslation} from '../../logic/localization/localization';
 import {MIN_TOUCH_SIZE, spacing} from '../../styles/tokens';
 import {SURFACE_COLORS} from './cardColors';
 import {formatLessonLength, getLessonState, joinDetails} from './unitDetails';
-import useMarkProps from './useMarkProps';
-import useUnitLesson from './useUnitLesson';
+import {useMarkProps} from './useMarkProps';
+import {useUnitLesson} from './useUnitLesson';
 
 function getStateText(unitLesson, isCompleted) {
   if (unitLesson.isPlaying) {

@@ -5,7 +5,7 @@ import {getTranslation} from '../../logic/localization/localization';
 import {MarkDateContext} from './markDateContext';
 
 /** Props of a "mark as learned" checkbox. A long press, or a press on a past day, asks for the study date. */
-export default function useMarkProps(unit, isCompleted) {
+export function useMarkProps(unit, isCompleted) {
   const {completions} = useCore();
   const {openMarkDateSheet, isPastDay} = useContext(MarkDateContext);
   const askForDate = () => openMarkDateSheet(unit.key);

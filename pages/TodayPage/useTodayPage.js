@@ -37,7 +37,7 @@ function useDayLoading(dayOffset, isDayMissing) {
   return isDayMissing && settledRequest !== request;
 }
 
-export default function useTodayPage() {
+export function useTodayPage() {
   const {catalog, dedications, snackbar} = useCore();
   const catalogStatus = useStore((state) => state.catalog.status);
   const catalogErrorCode = useStore((state) => state.catalog.errorCode);

@@ -13,7 +13,7 @@ import {selectEdition} from '../../data/tracks/selectors';
 import {getTranslation} from '../../logic/localization/localization';
 
 /** The lesson of a unit on Today, with its state and actions. Nothing here changes on a playback tick. */
-export default function useUnitLesson(unit) {
+export function useUnitLesson(unit) {
   const {catalog, playback} = useCore();
   const openPage = useOpenPage();
   const edition = useStore((state) => selectEdition(state, unit.bookKey));

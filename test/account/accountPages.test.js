@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {HttpError} from '../fakes/server';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 import {SIGN_IN_CODE, createAccountBackend} from './accountBackend';
 import {
   EMAIL,
@@ -20,10 +20,6 @@ beforeEach(() => {
 
 const getStatus = () => core.store.getState().account.status;
 
-function press(testId) {
-  return runAndFlush(() => fireEvent.press(screen.getByTestId(testId)));
-}
-
 function enterText(testId, text) {
   return runAndFlush(() =>
     fireEvent.changeText(screen.getByTestId(testId), text),
@@ -32,7 +28,7 @@ function enterText(testId, text) {
 
 async function submitEmail(text = EMAIL) {
   await enterText('signIn.email', text);
-  await press('signIn.submit');
+  await pressButton('signIn.submit');
 }
 
 function failRoute(route, ...errorArguments) {
@@ -45,7 +41,7 @@ describe('sign-in', () => {
   beforeEach(async () => {
     core = await launchDevice(backend);
     await renderApp(core, 'Settings');
-    await press('settings.account.signIn');
+    await pressButton('settings.account.signIn');
   });
 
   test('a pasted address and code sign in and return to Settings', async () => {
@@ -105,7 +101,7 @@ describe('sign-in', () => {
     expect(screen.getByText(/אין חיבור לרשת\. בדקו/)).toBeOnTheScreen();
 
     await runAndFlush(() => setOnline(core, true));
-    await press('signInCode.submit');
+    await pressButton('signInCode.submit');
 
     expect(getStatus()).toBe('signedIn');
   });
@@ -116,7 +112,7 @@ describe('sign-in', () => {
     expect(screen.getByText(/בעוד 0:42/)).toBeOnTheScreen();
 
     await runAndFlush(() => jest.advanceTimersByTime(42_000));
-    await press('signInCode.resend');
+    await pressButton('signInCode.resend');
 
     expect(getRequests(core, 'POST /auth/code')).toHaveLength(2);
     expect(screen.getByText(/בעוד 1:00/)).toBeOnTheScreen();
@@ -134,7 +130,7 @@ describe('sign-in', () => {
   test('skipping returns to Settings without an account', async () => {
     await submitEmail();
 
-    await press('signInCode.skip');
+    await pressButton('signInCode.skip');
 
     expect(screen.getByTestId('settings.account.signIn')).toBeOnTheScreen();
   });
@@ -153,13 +149,13 @@ describe('the account section', () => {
   test('asks again before sign-out discards unsent writes', async () => {
     failRoute('PUT /progress', 503, 'service_unavailable');
     await runAndFlush(() => core.records.save('follows', createFollow()));
-    await press('settings.account.signOut');
+    await pressButton('settings.account.signOut');
 
-    await press('settings.account.dialog.confirm');
+    await pressButton('settings.account.dialog.confirm');
     expect(screen.getByText('יש התקדמות שלא גובתה')).toBeOnTheScreen();
     expect(getStatus()).toBe('signedIn');
 
-    await press('settings.account.dialog.confirm');
+    await pressButton('settings.account.dialog.confirm');
     expect(getStatus()).toBe('anonymous');
   });
 
@@ -167,34 +163,34 @@ describe('the account section', () => {
     await runAndFlush(() => setOnline(core, false));
     await runAndFlush(() => core.records.save('follows', createFollow()));
 
-    await press('settings.account.signOut');
+    await pressButton('settings.account.signOut');
 
     expect(screen.getByText('יש התקדמות שלא גובתה')).toBeOnTheScreen();
   });
 
   test('deletes the account only after confirmation', async () => {
-    await press('settings.account.delete');
+    await pressButton('settings.account.delete');
     expect(getRequests(core, 'DELETE /account')).toEqual([]);
 
-    await press('settings.account.dialog.confirm');
+    await pressButton('settings.account.dialog.confirm');
 
     expect(screen.getByText('החשבון נמחק')).toBeOnTheScreen();
   });
 
   test('shows a failed deletion in its dialog', async () => {
     failRoute('DELETE /account', 503, 'service_unavailable');
-    await press('settings.account.delete');
+    await pressButton('settings.account.delete');
 
-    await press('settings.account.dialog.confirm');
+    await pressButton('settings.account.dialog.confirm');
 
     expect(screen.getByText(/לא הצלחנו להשלים את הפעולה/)).toBeOnTheScreen();
   });
 
   test('offers sign-in with the same address after the session expires', async () => {
     backend.invalidateTokens(EMAIL, 'token_expired');
-    await press('settings.account.syncNow');
+    await pressButton('settings.account.syncNow');
 
-    await press('settings.account.signIn');
+    await pressButton('settings.account.signIn');
 
     expect(screen.getByTestId('signIn.email')).toHaveDisplayValue(EMAIL);
   });

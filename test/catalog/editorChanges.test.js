@@ -9,14 +9,14 @@ import {
   getPlayback,
   publishLessons,
 } from '../playback/playbackSupport';
-import {pressButton, renderLesson} from '../playback/viewSupport';
+import {renderLesson} from '../playback/viewSupport';
 import {createLesson} from '../support/catalogFixture';
 import {
   createTestCore,
   flushAsyncWork,
   restartTestCore,
 } from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 import {getTodayKeys} from '../tracks/trackTestHelpers';
 
 const CHAVRUTA_LESSON = createLesson(UNIT_KEY, 'chavruta');

@@ -3,7 +3,12 @@ import {Linking} from 'react-native';
 
 import {HttpError} from '../fakes/server';
 import {createTestCore, restartTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {
+  pressButton,
+  pressElement,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 
 const SCHEDULE = {weekday: 0, time: '20:30', venue_he: '', contact_note: ''};
 const CLASSES = [
@@ -23,8 +28,6 @@ const JOIN_ROUTE = 'POST /memberships/m/join-requests';
 
 let core;
 
-const press = (element) => runAndFlush(() => fireEvent.press(element));
-const pressTestId = (testID) => press(screen.getByTestId(testID));
 const getCitySheet = () => within(screen.getByTestId('community.citySheet'));
 const getJoinRequests = () =>
   core.services.server.requests.filter(({route}) => route === JOIN_ROUTE);
@@ -42,7 +45,7 @@ async function relaunchAt(tabName) {
   screen.unmount();
   core = await restartTestCore(core);
   await renderApp(core, 'Community');
-  await pressTestId(`community.tab.${tabName}`);
+  await pressButton(`community.tab.${tabName}`);
 }
 
 beforeEach(async () => {
@@ -77,10 +80,10 @@ describe('classes', () => {
     ).not.toContain(String(core.services.location.position.lat));
   });
 
-  test('acceptance 12: a refusal opens the city picker, which filters the classes', async () => {
+  test('acceptance check 12: a refusal opens the city picker, which filters the classes', async () => {
     core.services.location.isPermissionGranted = false;
     await renderApp(core, 'Community');
-    await press(getCitySheet().getByText('חיפה'));
+    await pressElement(getCitySheet().getByText('חיפה'));
     expect(listClassTexts()).toEqual([expect.stringContaining('פרקי אבות')]);
   });
 
@@ -101,7 +104,7 @@ describe('classes', () => {
   test('a chosen city is remembered without another prompt', async () => {
     core.services.location.isPermissionGranted = false;
     await renderApp(core, 'Community');
-    await press(getCitySheet().getByText('חיפה'));
+    await pressElement(getCitySheet().getByText('חיפה'));
     await relaunchAt('classes');
     expect(listClassTexts()).toHaveLength(1);
     expect(core.services.location.permissionRequestCount).toBe(1);
@@ -114,17 +117,17 @@ describe('classes', () => {
         resolvePosition = resolve;
       });
     await renderApp(core, 'Community');
-    await pressTestId('community.area');
-    await press(getCitySheet().getByText('חיפה'));
+    await pressButton('community.area');
+    await pressElement(getCitySheet().getByText('חיפה'));
     await runAndFlush(() => resolvePosition({lat: 31.7, lng: 35.2}));
     expect(listClassTexts()).toHaveLength(1);
   });
 
   test('the details show the contact note and dial its number', async () => {
     await renderApp(core, 'Community');
-    await press(screen.getByText('הדף היומי'));
+    await pressElement(screen.getByText('הדף היומי'));
     expect(screen.getByText('לפרטים: 050-123-4567')).toBeOnTheScreen();
-    await press(screen.getByText('חיוג'));
+    await pressElement(screen.getByText('חיוג'));
     expect(Linking.openURL).toHaveBeenCalledWith('tel:0501234567');
   });
 
@@ -141,7 +144,7 @@ describe('classes', () => {
     });
     await renderApp(core, 'Community');
     core.services.server.on('GET /classes', () => CLASSES);
-    await press(screen.getByText('ניסיון נוסף'));
+    await pressElement(screen.getByText('ניסיון נוסף'));
     expect(listClassTexts()).toHaveLength(2);
   });
 });
@@ -149,11 +152,11 @@ describe('classes', () => {
 describe('join request', () => {
   async function submitRequest(contact) {
     await renderApp(core, 'Community');
-    await pressTestId('community.tab.memberships');
-    await pressTestId('community.join');
+    await pressButton('community.tab.memberships');
+    await pressButton('community.join');
     fireEvent.changeText(screen.getByTestId('community.join.name'), ' ישראל ');
     fireEvent.changeText(screen.getByTestId('community.join.contact'), contact);
-    await pressTestId('community.join.submit');
+    await pressButton('community.join.submit');
   }
 
   test('is sent with normalized values', async () => {
@@ -188,8 +191,8 @@ describe('join request', () => {
 describe('group links', () => {
   test('open in the chat app', async () => {
     await renderApp(core, 'Community');
-    await pressTestId('community.tab.groupLinks');
-    await pressTestId('community.groupLink');
+    await pressButton('community.tab.groupLinks');
+    await pressButton('community.groupLink');
     expect(Linking.openURL).toHaveBeenCalledWith(LINK.url);
   });
 
@@ -199,7 +202,7 @@ describe('group links', () => {
       {id: 'x', theme_he: 'אחר', url: 'http://example.org'},
     ]);
     await renderApp(core, 'Community');
-    await pressTestId('community.tab.groupLinks');
+    await pressButton('community.tab.groupLinks');
     expect(screen.getAllByTestId('community.groupLink')).toHaveLength(1);
   });
 });

@@ -2,15 +2,13 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {ROTATION_INTERVAL_MS} from '../../components/DedicationBanner';
 import {createTestCore, restartTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {advanceTime, renderApp} from '../support/renderApp';
 
 const DATES = {display_from: '2027-01-04', display_to: '2027-01-10'};
 const SOUL = {...DATES, type: 'soul', name_text: 'שרה בת אברהם'};
 const HEALING = {...DATES, type: 'healing', name_text: 'דוד בן רחל'};
 
 const getBanner = () => screen.queryByTestId('dedication.banner');
-const advanceTime = (durationMs) =>
-  runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function createCoreShowing(dedications, now) {
   const core = await createTestCore({now});
@@ -24,7 +22,7 @@ test('a paid dedication appears on Today with the setting on', async () => {
   expect(getBanner()).toHaveTextContent(/הלימוד היום לעילוי נשמת שרה בת אברהם/);
 });
 
-test('acceptance 10: no banner appears with the setting off', async () => {
+test('acceptance check 10: no banner appears with the setting off', async () => {
   const core = await createCoreShowing([SOUL]);
   await core.dedications.refresh();
   await core.settings.update({showDedications: false});

@@ -4,20 +4,21 @@ import {AccessibilityInfo} from 'react-native';
 import {getTranslation} from '../../logic/localization/localization';
 import {HttpError} from '../fakes/server';
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 import {DONATION_FORM, serveDonations} from './donationServer';
 
 let core;
 let backend;
 
-const press = (testID) =>
-  runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
 const enterText = (name, text) =>
   runAndFlush(() =>
     fireEvent.changeText(screen.getByTestId(`donate.${name}`), text),
   );
-const advanceTime = (durationMs) =>
-  runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function fillForm(overrides) {
   const values = {...DONATION_FORM, ...overrides};
@@ -28,7 +29,7 @@ async function fillForm(overrides) {
 
 async function submitAndReturn(state) {
   await fillForm();
-  await press('donate.submit');
+  await pressButton('donate.submit');
   backend.setLatestState(state);
   await runAndFlush(() => core.services.inAppBrowser.close());
 }
@@ -39,9 +40,9 @@ beforeEach(async () => {
   await renderApp(core, 'Donate');
 });
 
-test('acceptance 9: an empty name shows an error and opens no payment page', async () => {
+test('acceptance check 9: an empty name shows an error and opens no payment page', async () => {
   await fillForm({name: ''});
-  await press('donate.submit');
+  await pressButton('donate.submit');
   expect(screen.getByText('כתבו את השם להקדשה')).toBeOnTheScreen();
   expect(backend.donations).toEqual([]);
   expect(core.services.inAppBrowser.openedUrls).toEqual([]);
@@ -49,18 +50,18 @@ test('acceptance 9: an empty name shows an error and opens no payment page', asy
 
 test('an amount below the minimum shows the minimum', async () => {
   await fillForm();
-  await press('donate.amount.other');
+  await pressButton('donate.amount.other');
   await enterText('amount', '9');
-  await press('donate.submit');
+  await pressButton('donate.submit');
   expect(screen.getByText('הסכום המזערי הוא 10 ₪')).toBeOnTheScreen();
 });
 
 test('values are accepted as people type them', async () => {
   await fillForm({idNumber: '3933742-3'});
-  await press('donate.type.healing');
-  await press('donate.amount.other');
+  await pressButton('donate.type.healing');
+  await pressButton('donate.amount.other');
   await enterText('amount', '₪ 1,000');
-  await press('donate.submit');
+  await pressButton('donate.submit');
   expect(backend.donations[0].body).toMatchObject({
     type: 'healing',
     amount_ils: 1000,
@@ -70,7 +71,7 @@ test('values are accepted as people type them', async () => {
 
 test('the preview follows the type and the name', async () => {
   await enterText('name', 'דוד בן רחל');
-  await press('donate.type.success');
+  await pressButton('donate.type.success');
   expect(screen.getByText('הלימוד היום להצלחת דוד בן רחל')).toBeOnTheScreen();
 });
 
@@ -88,14 +89,14 @@ test('after 15 s of waiting, the same payment page can be reopened', async () =>
   await advanceTime(14_999);
   expect(screen.queryByTestId('donation.retry')).toBeNull();
   await advanceTime(1);
-  await press('donation.retry');
+  await pressButton('donation.retry');
   const [firstUrl, secondUrl] = core.services.inAppBrowser.openedUrls;
   expect(secondUrl).toBe(firstUrl);
 });
 
 test('a failure keeps the form', async () => {
   await submitAndReturn({status: 'failed'});
-  await press('donation.edit');
+  await pressButton('donation.edit');
   expect(screen.getByDisplayValue(DONATION_FORM.idNumber)).toBeOnTheScreen();
 });
 
@@ -107,7 +108,7 @@ test('a payment clears the form', async () => {
 
 test('leaving the page keeps the typed text', async () => {
   await enterText('name', DONATION_FORM.name);
-  await press('page.back');
+  await pressButton('page.back');
   await advanceTime(1_000);
   await runAndFlush(() => core.pageRequests.open('Donate'));
   expect(screen.getByDisplayValue(DONATION_FORM.name)).toBeOnTheScreen();
@@ -115,7 +116,7 @@ test('leaving the page keeps the typed text', async () => {
 
 test('the success screen offers to show dedications', async () => {
   await submitAndReturn({status: 'paid'});
-  await press('donation.showDedications');
+  await pressButton('donation.showDedications');
   expect(core.store.getState().settings.showDedications).toBe(true);
 });
 
@@ -129,17 +130,17 @@ test('a provider error is shown, and the form can be submitted again', async () 
     throw new HttpError(503, 'clearing_unavailable');
   });
   await fillForm();
-  await press('donate.submit');
+  await pressButton('donate.submit');
   expect(screen.getByText(/שירות הסליקה אינו זמין/)).toBeOnTheScreen();
   serveDonations(core.services.server);
-  await press('donate.submit');
+  await pressButton('donate.submit');
   expect(screen.getByTestId('donation.waiting')).toBeOnTheScreen();
 });
 
 test('a browser that fails to open is reported', async () => {
   core.services.inAppBrowser.openError = new Error('No activity');
   await fillForm();
-  await press('donate.submit');
+  await pressButton('donate.submit');
   expect(screen.getByText('דף התשלום לא נפתח. נסו שוב.')).toBeOnTheScreen();
 });
 

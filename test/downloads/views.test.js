@@ -3,7 +3,12 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {formatBytes} from '../../logic/format';
 import {createLesson} from '../support/catalogFixture';
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {
+  pressButton,
+  pressElement,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 import {
   LESSON,
   LESSON_BYTES,
@@ -21,8 +26,6 @@ beforeEach(async () => {
   core = await createTestCore();
 });
 
-const pressElement = (element) => runAndFlush(() => fireEvent.press(element));
-const pressTestId = (testID) => pressElement(screen.getByTestId(testID));
 const getRow = () => screen.getByRole('button', {name: /^ברכות י״ב,/});
 
 describe('Downloads', () => {
@@ -92,7 +95,7 @@ describe('Downloads', () => {
   test('the edit mode deletes a row without a swipe', async () => {
     await downloadLesson(core);
     await renderApp(core, 'Downloads');
-    await pressTestId('downloads.edit');
+    await pressButton('downloads.edit');
     await pressElement(
       screen.getByRole('button', {name: 'מחיקת ברכות י״ב מהמכשיר'}),
     );
@@ -115,7 +118,7 @@ describe('Downloads', () => {
     await downloadLesson(core, OTHER_LESSON);
     core.completions.markBulk([LESSON.unit_key]);
     await renderApp(core, 'Downloads');
-    await pressTestId('downloads.removeCompleted');
+    await pressButton('downloads.removeCompleted');
     expect(getUnitKeys(core)).toEqual([OTHER_LESSON.unit_key]);
   });
 });
@@ -123,13 +126,13 @@ describe('Downloads', () => {
 describe("Lesson's download button", () => {
   test('shows the size before it downloads', async () => {
     await renderApp(core, 'Lesson', {unitKey: LESSON.unit_key});
-    await pressTestId('lesson.download');
+    await pressButton('lesson.download');
     expect(
       screen.getByText(`ההקלטה והדף · ${formatBytes(LESSON_BYTES)}`),
     ).toBeOnTheScreen();
     expect(getItems(core)).toEqual([]);
 
-    await pressTestId('lessonDownload.request');
+    await pressButton('lessonDownload.request');
     expect(screen.getByTestId('lesson.download')).toHaveAccessibleName(
       /שמור במכשיר/,
     );
@@ -138,8 +141,8 @@ describe("Lesson's download button", () => {
   test('protects an automatic download from eviction', async () => {
     await downloadLesson(core, LESSON, false);
     await renderApp(core, 'Lesson', {unitKey: LESSON.unit_key});
-    await pressTestId('lesson.download');
-    await pressTestId('lessonDownload.request');
+    await pressButton('lesson.download');
+    await pressButton('lessonDownload.request');
     expect(getItem(core).isManual).toBe(true);
   });
 });

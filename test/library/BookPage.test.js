@@ -4,10 +4,8 @@ import {DISMISSAL_DELAY_MS} from '../../components/popups/runAfterDismissal';
 import {selectActiveFollows} from '../../data/tracks/selectors';
 import {createLesson} from '../support/catalogFixture';
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 
-const press = (testID) =>
-  runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
 const longPress = (testID) =>
   runAndFlush(() => fireEvent(screen.getByTestId(testID), 'longPress'));
 const getUnitCell = (unitKey) => screen.getByTestId(`book.unit.${unitKey}`);
@@ -18,7 +16,7 @@ const waitForDismissal = () =>
   runAndFlush(() => jest.advanceTimersByTime(DISMISSAL_DELAY_MS));
 
 async function chooseAction(name) {
-  await press(`book.action.${name}`);
+  await pressButton(`book.action.${name}`);
   await waitForDismissal();
 }
 
@@ -39,7 +37,7 @@ describe('the opening position', () => {
     );
     expect(screen.queryByTestId('book.branch.bavli/berakhot')).toBeNull();
 
-    await press('book.earlier');
+    await pressButton('book.earlier');
 
     expect(screen.getByTestId('book.branch.bavli/berakhot')).toBeOnTheScreen();
   });
@@ -60,7 +58,7 @@ describe('the opening position', () => {
   test("moves to today's worldwide unit with the jump control", async () => {
     await openBook({bookKey: 'bavli'});
 
-    await press('book.jump');
+    await pressButton('book.jump');
 
     expect(getUnitCell('bavli/temurah/21')).toBeOnTheScreen();
   });
@@ -103,18 +101,18 @@ describe('bulk marking', () => {
   test('marks a tractate in one action, and undo reverts it', async () => {
     await openBook({bookKey: 'bavli'});
 
-    await press('book.options.bavli/berakhot');
+    await pressButton('book.options.bavli/berakhot');
     await chooseAction('markAll');
     expectCount('63 מתוך 2,711 דפים');
 
-    await press('snackbar.action');
+    await pressButton('snackbar.action');
     expectCount('0 מתוך 2,711 דפים');
   });
 
   test('marks only the listed units of a whole book', async () => {
     const core = await openBook({bookKey: 'yerushalmi'});
 
-    await press('book.options');
+    await pressButton('book.options');
     await chooseAction('markAll');
 
     const {books} = core.store.getState().catalog;
@@ -129,8 +127,8 @@ describe('bulk marking', () => {
 
     await longPress('book.unit.bavli/berakhot/10');
     await chooseAction('selectRange');
-    await press('book.unit.bavli/berakhot/4');
-    await press('book.range.mark');
+    await pressButton('book.unit.bavli/berakhot/4');
+    await pressButton('book.range.mark');
 
     expectCount('7 מתוך 2,711 דפים');
     expect(screen.queryByTestId('book.range')).toBeNull();
@@ -142,7 +140,7 @@ describe('bulk marking', () => {
       core.completions.markBulk(['bavli/berakhot/3', 'bavli/berakhot/4']);
     });
 
-    await press('book.options.bavli/berakhot');
+    await pressButton('book.options.bavli/berakhot');
     await chooseAction('unmarkAll');
 
     expectCount('1 מתוך 2,711 דפים');
@@ -152,7 +150,7 @@ describe('bulk marking', () => {
 test('the follow toggle offers the tracks when off', async () => {
   await openBook({bookKey: 'bavli'});
 
-  await press('book.follow');
+  await pressButton('book.follow');
 
   expect(screen.getByTestId('follow.sheet')).toBeOnTheScreen();
 });
@@ -162,7 +160,7 @@ test('the follow toggle removes the only track when on', async () => {
     tracks.followSchedule('daf_yomi'),
   );
 
-  await press('book.follow');
+  await pressButton('book.follow');
 
   expect(selectActiveFollows(core.store.getState())).toEqual([]);
 });
@@ -170,7 +168,7 @@ test('the follow toggle removes the only track when on', async () => {
 test('the edition switch selects the study-partner edition', async () => {
   const core = await openBook({bookKey: 'bavli'});
 
-  await press('book.edition.chavruta');
+  await pressButton('book.edition.chavruta');
 
   expect(core.tracks.getEdition('bavli')).toBe('chavruta');
 });
@@ -186,7 +184,7 @@ describe('iOS presents one modal at a time', () => {
     await openBook({bookKey: 'bavli'});
     await longPress('book.unit.bavli/berakhot/2');
 
-    await press('book.action.markDate');
+    await pressButton('book.action.markDate');
     expect(screen.queryByTestId('sheet.close')).toBeNull();
 
     await waitForDismissal();
@@ -195,11 +193,11 @@ describe('iOS presents one modal at a time', () => {
 
   test('the share sheet opens only after the actions are gone', async () => {
     const {services} = await openBook({bookKey: 'bavli'});
-    await press('book.options.bavli/berakhot');
+    await pressButton('book.options.bavli/berakhot');
     await chooseAction('markAll');
-    await press('book.options.bavli/berakhot');
+    await pressButton('book.options.bavli/berakhot');
 
-    await press('book.action.shareSiyum');
+    await pressButton('book.action.shareSiyum');
     expect(services.share.sharedTexts).toHaveLength(0);
 
     await waitForDismissal();

@@ -27,7 +27,7 @@ test.each([
     ['ברכות יב', 'ברכות 12', 'ברכות י"ב', 'ברכות12', ' ברכות  יב.'],
     'bavli/berakhot/12',
   ],
-])('the queries %j have identical results', (queries, expectedKey) => {
+])('T1: the queries %j have identical results', (queries, expectedKey) => {
   const expected = search(queries[0]);
 
   expect(expected[0].key).toBe(expectedKey);

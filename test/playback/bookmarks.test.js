@@ -3,14 +3,19 @@ import {screen} from '@testing-library/react-native';
 import {selectLessonBookmarks} from '../../data/bookmarks/selectors';
 import {createLesson} from '../support/catalogFixture';
 import {createTestCore, restartTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {
+  fireTestEvent,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 import {
   LESSON,
   UNIT_KEY,
   createPlayingCore,
   getPlayback,
 } from './playbackSupport';
-import {fireTestEvent, pressButton, renderLesson} from './viewSupport';
+import {renderLesson} from './viewSupport';
 
 function getBookmarks(core) {
   return selectLessonBookmarks(core.store.getState(), LESSON.id);

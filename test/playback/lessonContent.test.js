@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 
 import {createLesson} from '../support/catalogFixture';
 import {createTestCore, restartTestCore} from '../support/createTestCore';
-import {runAndFlush} from '../support/renderApp';
+import {
+  advanceTime,
+  fireTestEvent,
+  pressButton,
+  runAndFlush,
+} from '../support/renderApp';
 import {
   LESSON,
   LOCAL_URIS,
@@ -14,12 +19,7 @@ import {
   publishLessons,
   stubLocalUris,
 } from './playbackSupport';
-import {
-  advanceTime,
-  fireTestEvent,
-  pressButton,
-  renderLesson,
-} from './viewSupport';
+import {renderLesson} from './viewSupport';
 
 describe('PDF', () => {
   test('P5: progress events do not render it again', async () => {

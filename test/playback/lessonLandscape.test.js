@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {Dimensions, ScrollView} from 'react-native';
 
+import {pressButton} from '../support/renderApp';
 import {createPlayingCore} from './playbackSupport';
-import {pressButton, renderLesson} from './viewSupport';
+import {renderLesson} from './viewSupport';
 
 function findScrollViewAncestors({parent}) {
   if (!parent) {

@@ -1,16 +1,21 @@
 import {screen} from '@testing-library/react-native';
 
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {
+  fireTestEvent,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 import {
   createPlayingCore,
   getCompletions,
   getPlayback,
 } from './playbackSupport';
-import {fireTestEvent, pressButton, renderLesson} from './viewSupport';
+import {renderLesson} from './viewSupport';
 
 describe('controls', () => {
-  test('acceptance 3: +15 advances 15 s and the speed sheet sets 1.5', async () => {
+  test('acceptance check 3: +15 advances 15 s and the speed sheet sets 1.5', async () => {
     const core = await createPlayingCore(30);
     await renderLesson(core);
 

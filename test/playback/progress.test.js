@@ -26,7 +26,7 @@ function pullEntry(core, changes) {
 }
 
 describe('completion', () => {
-  test('acceptance 6: 540 s of a 600 s lesson completes it today, and 539 s does not', async () => {
+  test('acceptance check 6: 540 s of a 600 s lesson completes it today, and 539 s does not', async () => {
     const core = await createPlayingCore(539);
     expect(getCompletions(core)).toEqual([]);
 

@@ -22,7 +22,7 @@ async function receivePhoneCall(core) {
   return statusDuringCall;
 }
 
-describe('acceptance 4: in the background', () => {
+describe('acceptance check 4: in the background', () => {
   let core;
   let audioPlayer;
 

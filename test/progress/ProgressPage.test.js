@@ -1,14 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {DISMISSAL_DELAY_MS} from '../../components/popups/runAfterDismissal';
 import {createTestCore, createTestServices} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 import {saveCompletions} from './saveCompletions';
 
-const press = (testID) =>
-  runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
-
-test("listening to 540 of 600 seconds fills today's heatmap cell", async () => {
+test("acceptance check 6: listening to 540 of 600 seconds fills today's heatmap cell", async () => {
   const core = await createTestCore();
   const {audioPlayer} = core.services;
   await renderApp(core, 'Progress');
@@ -24,7 +21,7 @@ test("listening to 540 of 600 seconds fills today's heatmap cell", async () => {
     screen.getByTestId('progress.heatmap.recent.heatmapLevel1'),
   ).toBeOnTheScreen();
 
-  await press('progress.heatmap.recent');
+  await pressButton('progress.heatmap.recent');
   expect(screen.getByTestId('progress.day.2027-01-10')).toHaveAccessibleName(
     /שיעור אחד$/,
   );
@@ -36,18 +33,21 @@ test("listening to 540 of 600 seconds fills today's heatmap cell", async () => {
 test.each([
   ['Friday breaks', ['2027-01-07', '2027-01-10'], '1'],
   ['Saturday does not break', ['2027-01-07', '2027-01-08', '2027-01-10'], '3'],
-])('an unstudied %s the streak', async (_, dates, expected) => {
-  const core = await createTestCore();
-  saveCompletions(core, dates);
+])(
+  'acceptance check 7: an unstudied %s the streak',
+  async (_, dates, expected) => {
+    const core = await createTestCore();
+    saveCompletions(core, dates);
 
-  await renderApp(core, 'Progress');
+    await renderApp(core, 'Progress');
 
-  expect(screen.getByTestId('progress.currentStreak.value')).toHaveTextContent(
-    expected,
-  );
-});
+    expect(
+      screen.getByTestId('progress.currentStreak.value'),
+    ).toHaveTextContent(expected);
+  },
+);
 
-test('a book with 3 of 10 lessons completed shows 30%', async () => {
+test('acceptance check 8: a book with 3 of 10 lessons completed shows 30%', async () => {
   const services = createTestServices();
   const {books, branchesByBookKey} = services.server.catalog;
   const [root, firstPart] = branchesByBookKey.likutei_moharan;
@@ -86,9 +86,9 @@ test('an earlier day is reachable with buttons alone', async () => {
   saveCompletions(core, ['2027-01-05']);
   await renderApp(core, 'Progress');
 
-  await press('progress.heatmap.recent');
-  await press('progress.day.previousWeek');
-  await press('progress.day.2027-01-05');
+  await pressButton('progress.heatmap.recent');
+  await pressButton('progress.day.previousWeek');
+  await pressButton('progress.day.2027-01-05');
 
   expect(
     screen.getByTestId('progress.day.unit.bavli/shabbat/2'),
@@ -113,9 +113,9 @@ test('an achievement is shared after its sheet is gone', async () => {
   const core = await createTestCore();
   saveCompletions(core, ['2027-01-07', '2027-01-08', '2027-01-10']);
   await renderApp(core, 'Progress');
-  await press('progress.achievement.streak_3');
+  await pressButton('progress.achievement.streak_3');
 
-  await press('progress.achievementSheet.share');
+  await pressButton('progress.achievementSheet.share');
   expect(screen.queryByTestId('progress.achievementSheet')).toBeNull();
   expect(core.services.share.sharedTexts).toHaveLength(0);
 

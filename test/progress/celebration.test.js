@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {selectCelebration} from '../../data/achievements/selectors';
 import {
@@ -6,13 +6,10 @@ import {
   flushAsyncWork,
   restartTestCore,
 } from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 
 const LAST_PAGE = 'bavli/kinnim/25';
 const OTHER_PAGES = ['bavli/kinnim/23', 'bavli/kinnim/24'];
-
-const press = (testID) =>
-  runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
 
 async function listMilestoneIds(core) {
   await flushAsyncWork();
@@ -40,7 +37,7 @@ test('a finished tractate and an achievement share one card', async () => {
 test('the card shares the siyum', async () => {
   const core = await finishTractate();
 
-  await press('celebration.share');
+  await pressButton('celebration.share');
 
   expect(core.services.share.sharedTexts).toEqual([
     expect.objectContaining({message: expect.stringContaining('מסכת קינים')}),
@@ -50,7 +47,7 @@ test('the card shares the siyum', async () => {
 test('the undo stays available and withdraws the card', async () => {
   await finishTractate();
 
-  await press('snackbar.action');
+  await pressButton('snackbar.action');
 
   expect(screen.queryByTestId('celebration')).toBeNull();
 });

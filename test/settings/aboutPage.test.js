@@ -1,17 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import licenses from '../../assets/licenses.json';
 import packageJson from '../../package.json';
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
-
-const press = (testId) =>
-  runAndFlush(() => fireEvent.press(screen.getByTestId(testId)));
+import {pressButton, renderApp} from '../support/renderApp';
 
 test('More opens About, which shows the version', async () => {
   await renderApp(await createTestCore(), 'More');
 
-  await press('more.about');
+  await pressButton('more.about');
 
   expect(screen.getByTestId('about.version')).toHaveTextContent('גרסה 1.0.0');
 });
@@ -19,7 +16,7 @@ test('More opens About, which shows the version', async () => {
 test('a licence row shows its packages and terms', async () => {
   await renderApp(await createTestCore(), 'About');
 
-  await press('about.license.OFL-1.1');
+  await pressButton('about.license.OFL-1.1');
 
   expect(screen.getByTestId('about.licenseSheet')).toHaveTextContent(
     /Frank Ruhl Libre.*SIL OPEN FONT LICENSE/,

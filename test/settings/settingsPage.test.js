@@ -1,16 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 
 async function renderSettings() {
   const core = await createTestCore();
   await renderApp(core, 'Settings');
   return {core, notifier: core.services.notifierFactory};
 }
-
-const press = (testId) =>
-  runAndFlush(() => fireEvent.press(screen.getByTestId(testId)));
 
 test.each([
   ['showDedications', {showDedications: true}],
@@ -23,7 +20,7 @@ test.each([
 ])('the %s control changes its setting', async (control, expectedSettings) => {
   const {core} = await renderSettings();
 
-  await press(`settings.${control}`);
+  await pressButton(`settings.${control}`);
 
   expect(core.store.getState().settings).toMatchObject(expectedSettings);
 });
@@ -31,8 +28,8 @@ test.each([
 test('a storage limit is chosen from a sheet', async () => {
   const {core} = await renderSettings();
 
-  await press('settings.storageLimit');
-  await press('settings.storageLimitSheet.5000000000');
+  await pressButton('settings.storageLimit');
+  await pressButton('settings.storageLimitSheet.5000000000');
 
   expect(core.store.getState().settings.storageLimitBytes).toBe(5e9);
 });
@@ -41,8 +38,8 @@ test('a picked time is scheduled', async () => {
   const {core, notifier} = await renderSettings();
   core.services.timePicker.nextTime = '21:15';
 
-  await press('settings.reminder');
-  await press('settings.reminder.time');
+  await pressButton('settings.reminder');
+  await pressButton('settings.reminder.time');
 
   expect(notifier.calls.at(-1)).toEqual(['schedule', '21:15']);
 });
@@ -50,11 +47,11 @@ test('a picked time is scheduled', async () => {
 test('turning the reminder off and on keeps the picked time', async () => {
   const {core} = await renderSettings();
   core.services.timePicker.nextTime = '21:15';
-  await press('settings.reminder');
-  await press('settings.reminder.time');
+  await pressButton('settings.reminder');
+  await pressButton('settings.reminder.time');
 
-  await press('settings.reminder');
-  await press('settings.reminder');
+  await pressButton('settings.reminder');
+  await pressButton('settings.reminder');
 
   expect(screen.getByTestId('settings.reminder.time')).toHaveTextContent(
     '21:15',
@@ -65,8 +62,8 @@ test('a refused permission shows a link to the system settings', async () => {
   const {notifier} = await renderSettings();
   notifier.isPromptAccepted = false;
 
-  await press('settings.reminder');
-  await press('settings.reminder.noticeAction');
+  await pressButton('settings.reminder');
+  await pressButton('settings.reminder.noticeAction');
 
   expect(screen.getByTestId('settings.reminder.notice')).toHaveTextContent(
     /חסומות/,
@@ -77,7 +74,7 @@ test('a refused permission shows a link to the system settings', async () => {
 test('a permission granted in the system settings takes effect on return', async () => {
   const {core, notifier} = await renderSettings();
   notifier.isPromptAccepted = false;
-  await press('settings.reminder');
+  await pressButton('settings.reminder');
 
   await runAndFlush(() => core.services.appState.setForeground(false));
   notifier.permission.isGranted = true;
@@ -91,8 +88,8 @@ test('R3: with exact alarms denied, reminders exist and Settings says they may b
   const {notifier} = await renderSettings();
   notifier.permission.isExact = false;
 
-  await press('settings.reminder');
-  await press('settings.reminder.noticeAction');
+  await pressButton('settings.reminder');
+  await pressButton('settings.reminder.noticeAction');
 
   expect(notifier.pending).toHaveLength(21);
   expect(screen.getByTestId('settings.reminder.notice')).toHaveTextContent(
@@ -104,10 +101,10 @@ test('R3: with exact alarms denied, reminders exist and Settings says they may b
 test('a scheduling failure is shown and can be retried', async () => {
   const {notifier} = await renderSettings();
   notifier.scheduleError = new Error('failed');
-  await press('settings.reminder');
+  await pressButton('settings.reminder');
 
   notifier.scheduleError = null;
-  await press('settings.reminder.noticeAction');
+  await pressButton('settings.reminder.noticeAction');
 
   expect(notifier.pending).toHaveLength(21);
 });
@@ -123,7 +120,7 @@ test('pressing a reminder opens Today', async () => {
 test('the privacy row opens the privacy note', async () => {
   await renderSettings();
 
-  await press('settings.privacy');
+  await pressButton('settings.privacy');
 
   expect(screen.getByTestId('privacy')).toHaveTextContent(/איננו מוכרים מידע/);
 });

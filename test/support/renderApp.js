@@ -1,4 +1,4 @@
-import {act, render} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import App from '../../App';
 import {flushAsyncWork} from './createTestCore';
@@ -19,4 +19,22 @@ export async function renderApp(core, pageName, params) {
     await runAndFlush(() => core.pageRequests.open(pageName, params));
   }
   return view;
+}
+
+export function fireTestEvent(testId, eventName, ...args) {
+  return runAndFlush(() =>
+    fireEvent(screen.getByTestId(testId), eventName, ...args),
+  );
+}
+
+export function pressElement(element) {
+  return runAndFlush(() => fireEvent.press(element));
+}
+
+export function pressButton(testId) {
+  return pressElement(screen.getByTestId(testId));
+}
+
+export function advanceTime(durationMs) {
+  return runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 }

@@ -1,16 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {selectActiveFollows} from '../../data/tracks/selectors';
 import {createTestCore} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
-
-function press(testID) {
-  return runAndFlush(() => fireEvent.press(screen.getByTestId(testID)));
-}
+import {pressButton, renderApp} from '../support/renderApp';
 
 async function openSheet(core, bookKey) {
   await renderApp(core, 'Book', {bookKey});
-  await press('book.chooseTrack');
+  await pressButton('book.chooseTrack');
 }
 
 function getFollows(core) {
@@ -22,7 +18,7 @@ test("follows one of the book's schedules, each shown with its description", asy
   await openSheet(core, 'mishneh_torah');
   expect(screen.getByText(/וכל משנה תורה בפחות משנה/)).toBeOnTheScreen();
 
-  await press('follow.schedule.rambam_three_chapters');
+  await pressButton('follow.schedule.rambam_three_chapters');
 
   expect(getFollows(core)).toMatchObject([
     {id: 'schedule:rambam_three_chapters', started_at: '2027-01-10'},
@@ -39,7 +35,7 @@ test("unfollows one track and keeps the book's other track", async () => {
   });
   await openSheet(core, 'bavli');
 
-  await press('follow.selfPaced.unfollow');
+  await pressButton('follow.selfPaced.unfollow');
 
   expect(getFollows(core)).toMatchObject([{id: 'schedule:daf_yomi'}]);
 });
@@ -47,13 +43,13 @@ test("unfollows one track and keeps the book's other track", async () => {
 test('starts a self-paced track from a picked unit, among listed branches only', async () => {
   const core = await createTestCore();
   await openSheet(core, 'yerushalmi');
-  await press('follow.selfPaced.startUnit');
+  await pressButton('follow.selfPaced.startUnit');
   expect(screen.queryByTestId('follow.picker.yerushalmi/shabbat')).toBeNull();
 
-  await press('follow.picker.yerushalmi/shekalim');
-  await press('follow.picker.yerushalmi/shekalim/5');
-  await press('follow.selfPaced.pace.3');
-  await press('follow.selfPaced.save');
+  await pressButton('follow.picker.yerushalmi/shekalim');
+  await pressButton('follow.picker.yerushalmi/shekalim/5');
+  await pressButton('follow.selfPaced.pace.3');
+  await pressButton('follow.selfPaced.save');
 
   expect(getFollows(core)).toMatchObject([
     {

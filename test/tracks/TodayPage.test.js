@@ -1,4 +1,4 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 
 import {selectCompletionsByDate} from '../../data/completions/selectors';
 import {HttpError} from '../fakes/server';
@@ -8,11 +8,11 @@ import {
   flushAsyncWork,
   restartTestCore,
 } from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressElement, renderApp, runAndFlush} from '../support/renderApp';
 import {createSchedule, getToday, setDate} from './trackTestHelpers';
 
-function press(testID) {
-  return runAndFlush(() => fireEvent.press(screen.getAllByTestId(testID)[0]));
+function pressFirstButton(testID) {
+  return pressElement(screen.getAllByTestId(testID)[0]);
 }
 
 function getCardTitle() {
@@ -39,7 +39,7 @@ function renderCustomSchedule(fields) {
 }
 
 describe('without a track', () => {
-  test('acceptance 1: a fresh install asks to choose a study track', async () => {
+  test('acceptance check 1: a fresh install asks to choose a study track', async () => {
     await renderApp(await createTestCore());
 
     expect(screen.getByText('בחרו מסלול לימוד')).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('without a track', () => {
   test('joining a suggestion shows its card with the length', async () => {
     await renderApp(await createTestCore());
 
-    await press('today.suggestion.daf_yomi');
+    await pressFirstButton('today.suggestion.daf_yomi');
 
     expect(getCardTitle()).toHaveTextContent('תמורה כ״א');
     expect(screen.getByText(/^10 דק׳/)).toBeOnTheScreen();
@@ -63,14 +63,14 @@ describe('without a track', () => {
     expect(screen.getByTestId('today.offline')).toBeOnTheScreen();
 
     services.server.isHanging = false;
-    await press('today.offline.retry');
+    await pressFirstButton('today.offline.retry');
 
     expect(screen.getByTestId('today.empty')).toBeOnTheScreen();
   });
 });
 
 describe('a track card', () => {
-  test('acceptance 2: a schedule that started three days ago shows seq 3', async () => {
+  test('acceptance check 2: a schedule that started three days ago shows seq 3', async () => {
     const core = await renderCustomSchedule({start_date: '2027-01-07'});
 
     expect(getToday(core).items.map((item) => item.unit.seq)).toEqual([3]);
@@ -80,7 +80,7 @@ describe('a track card', () => {
   test('one tap plays the audio', async () => {
     const core = await renderFollowing('daf_yomi');
 
-    await press('today.card.play');
+    await pressFirstButton('today.card.play');
 
     expect(core.services.audioPlayer.isPlaying).toBe(true);
     expect(core.store.getState().playback.unit.key).toBe('bavli/temurah/21');
@@ -89,7 +89,7 @@ describe('a track card', () => {
   test('marking shows the finished state and the streak', async () => {
     await renderFollowing('daf_yomi');
 
-    await press('today.card.mark');
+    await pressFirstButton('today.card.mark');
 
     expect(screen.getByTestId('today.completed')).toBeOnTheScreen();
     expect(screen.getByTestId('today.streak')).toHaveTextContent(/יום אחד/);
@@ -129,7 +129,7 @@ describe('a track card', () => {
     services.server.catalog.setLessons('bavli/temurah', []);
     await renderFollowing('daf_yomi', {services});
 
-    await press('today.card.mark');
+    await pressFirstButton('today.card.mark');
 
     expect(screen.getByText(/ההקלטה בהכנה/)).toBeOnTheScreen();
     expect(screen.queryByTestId('today.card.play')).toBeNull();
@@ -148,7 +148,7 @@ describe('a track card', () => {
     await renderFollowing('daf_yomi', {services});
 
     isFailing = false;
-    await press('today.card.retry');
+    await pressFirstButton('today.card.retry');
 
     expect(getCardTitle()).toHaveTextContent('תמורה כ״א');
   });
@@ -158,7 +158,7 @@ describe('other days', () => {
   test('"play the oldest" plays the first backlog unit', async () => {
     const core = await renderFollowing('daf_yomi', {laterDate: '2027-01-12'});
 
-    await press('today.backlog.playOldest');
+    await pressFirstButton('today.backlog.playOldest');
 
     expect(screen.getByText('להשלמה · שני שיעורים')).toBeOnTheScreen();
     expect(core.store.getState().playback.unit.key).toBe('bavli/temurah/21');
@@ -168,18 +168,18 @@ describe('other days', () => {
     await renderFollowing('daf_yomi', {laterDate: '2027-01-20'});
     expect(screen.getAllByTestId('today.backlog.row')).toHaveLength(7);
 
-    await press('today.backlog.showMore');
+    await pressFirstButton('today.backlog.showMore');
 
     expect(screen.getAllByTestId('today.backlog.row')).toHaveLength(10);
   });
 
   test('marking on a previous day asks for the study date', async () => {
     const core = await renderFollowing('daf_yomi');
-    await press('today.days.toggle');
-    await press('today.days.2027-01-09');
+    await pressFirstButton('today.days.toggle');
+    await pressFirstButton('today.days.2027-01-09');
 
-    await press('today.card.mark');
-    await press('markDate.2027-01-09');
+    await pressFirstButton('today.card.mark');
+    await pressFirstButton('markDate.2027-01-09');
 
     expect(
       selectCompletionsByDate(core.store.getState()).get('2027-01-09'),
@@ -188,8 +188,8 @@ describe('other days', () => {
 
   test('a new day opens on its own lesson, whichever day was selected', async () => {
     const core = await renderFollowing('daf_yomi');
-    await press('today.days.toggle');
-    await press('today.days.2027-01-12');
+    await pressFirstButton('today.days.toggle');
+    await pressFirstButton('today.days.2027-01-12');
     expect(getCardTitle()).toHaveTextContent('תמורה כ״ג');
 
     await runAndFlush(() => setDate(core, '2027-01-11'));
@@ -208,7 +208,7 @@ test.each([
     services.clock.setTimeZone('America/New_York');
     const core = await renderFollowing('daf_yomi', {services});
 
-    await press(`today.region.${answer}`);
+    await pressFirstButton(`today.region.${answer}`);
 
     expect(core.store.getState().settings.region).toBe(expectedRegion);
     expect(screen.queryByTestId('today.region')).toBeNull();
