@@ -4,7 +4,10 @@ const {readSignInCode} = require('./accounts');
 
 function createEditor(stack) {
   const email = `editor-${randomUUID().slice(0, 8)}@example.org`;
-  runCommand(['server/.venv/bin/keviut', 'editors', 'grant', email], stack);
+  runCommand(
+    ['poetry', '-C', 'server', 'run', 'keviut', 'editors', 'grant', email],
+    stack,
+  );
   return email;
 }
 
