@@ -6,7 +6,7 @@ from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import any_, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.accounts.models import Account, AccountDeletion, AccountSession
@@ -15,12 +15,13 @@ from keviut.autocommit import execute_autocommit
 from keviut.digests import compute_digest
 from keviut.errors import ApiError
 from keviut.settings import get_settings
+from keviut.shared_query import SharedQuery
 
 ALGORITHM = "HS256"
 LEARNER_TOKEN_LIFETIME = timedelta(days=180)
 EDITOR_TOKEN_LIFETIME = timedelta(hours=8)
 
-SELECT_IDENTITY = (
+SELECT_IDENTITIES = (
     select(
         Account.user_key,
         AccountSession.id.label("session_id"),
@@ -29,7 +30,7 @@ SELECT_IDENTITY = (
         Account.progress_revision,
     )
     .join_from(AccountSession, Account)
-    .where(AccountSession.id == bindparam("session_id"), Account.user_key == bindparam("user_key"))
+    .where(AccountSession.id == any_(bindparam("session_ids")))
 )
 
 
@@ -63,6 +64,15 @@ async def is_account_deleted(user_key: UUID) -> bool:
     return result.first() is not None
 
 
+async def fetch_identities(session_ids: list[UUID]) -> dict[tuple[UUID, UUID], Identity]:
+    """Return the existing sessions' identities by user key and session id."""
+    rows = await execute_autocommit(SELECT_IDENTITIES, {"session_ids": session_ids})
+    return {(row.user_key, row.session_id): Identity(*row) for row in rows}
+
+
+identity_query = SharedQuery(fetch_identities)
+
+
 async def authenticate_token(token: str) -> Identity:
     """Return the identity of `token`, or raise a 401 whose code names the cause."""
     try:
@@ -77,15 +87,14 @@ async def authenticate_token(token: str) -> Identity:
     except (jwt.InvalidTokenError, ValueError):
         raise create_token_error("token_invalid", "The token is malformed or forged") from None
 
-    parameters = {"session_id": session_id, "user_key": user_key}
-    row = (await execute_autocommit(SELECT_IDENTITY, parameters)).first()
-    if row is None and await is_account_deleted(user_key):
+    identity = (await identity_query.fetch_result(session_id)).get((user_key, session_id))
+    if identity is None and await is_account_deleted(user_key):
         raise create_token_error("account_deleted", "The token's account was deleted")
     if claims["exp"] <= datetime.now(UTC).timestamp():
         raise create_token_error("token_expired", "The token has expired")
-    if row is None:
+    if identity is None:
         raise create_token_error("token_revoked", "The token's session was revoked")
-    return Identity(**row._asdict())
+    return identity
 
 
 async def start_session(

@@ -20,6 +20,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keviut.autocommit import execute_autocommit
 from keviut.catalog.models import CatalogState, Lesson
 from keviut.database import open_transaction
+from keviut.shared_query import SharedQuery
 
 NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {
     304: {"description": "The ETag in If-None-Match is current"}
@@ -75,15 +76,12 @@ class ResponseCache:
         self.version = ""
         # Tasks, so that concurrent requests for an uncached body load it once.
         self._bodies: dict[str, asyncio.Task[CachedBody]] = {}
-        self._queued_validation: asyncio.Task[None] | None = None
-        self._validation_lock = asyncio.Lock()
+        self._validation: SharedQuery[None, None] = SharedQuery(lambda _keys: self._validate())
 
     async def get_response(
         self, request: Request, key: str, load_content: ContentLoader
     ) -> Response:
-        if self._queued_validation is None:
-            self._queued_validation = asyncio.create_task(self._validate())
-        await asyncio.shield(self._queued_validation)
+        await self._validation.fetch_result()
 
         bodies = self._bodies
         if key not in bodies:
@@ -97,9 +95,6 @@ class ResponseCache:
         return body.create_response(request)
 
     async def _validate(self) -> None:
-        async with self._validation_lock:
-            # A request that arrives from now on may follow a newer commit, so it queues another.
-            self._queued_validation = None
-            version = await fetch_catalog_version()
-            if version != self.version:
-                self.version, self._bodies = version, {}
+        version = await fetch_catalog_version()
+        if version != self.version:
+            self.version, self._bodies = version, {}
