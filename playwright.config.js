@@ -1,5 +1,9 @@
 const {defineConfig} = require('@playwright/test');
-const {getLaunchOptions, PHONE_OPTIONS} = require('./e2e/support/browser');
+const {
+  getLaunchOptions,
+  PHONE_INSETS,
+  PHONE_OPTIONS,
+} = require('./e2e/support/browser');
 
 // Workers inherit the value, so simultaneous runs keep separate directories.
 process.env.E2E_OUTPUT_DIRECTORY ??= `test-results/${process.pid}`;
@@ -8,7 +12,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY,
   globalSetup: './e2e/support/globalSetup.js',
-  // The tests of a run share one database.
+  // The tests of a run share one database. Only screenshots use more workers.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120000,
@@ -27,7 +31,11 @@ module.exports = defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
-      use: {...PHONE_OPTIONS, deviceScaleFactor: 2},
+      use: {
+        ...PHONE_OPTIONS,
+        deviceScaleFactor: 2,
+        safeAreaInsets: PHONE_INSETS,
+      },
     },
   ],
 });

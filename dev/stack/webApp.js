@@ -12,15 +12,22 @@ const {runCommand} = require('./processes');
 const API_PREFIX = '/api';
 const BUILD_WAIT_TIMEOUT_MS = 240000;
 
-/** Vite allows one build of a project at a time, so simultaneous runs take turns. */
+/**
+ * Vite allows one build of a project at a time, so simultaneous runs take turns.
+ * The workers of one run share `outputDirectory`, which appears only when complete.
+ */
 async function buildWebApp(name, outputDirectory) {
+  const stagingDirectory = `${outputDirectory}-${process.pid}`;
   const deadline = Date.now() + BUILD_WAIT_TIMEOUT_MS;
-  for (;;) {
+  while (!fs.existsSync(outputDirectory)) {
     try {
-      return runCommand([
+      runCommand([
         ...[VITE_PATH, 'build', WEB_APP_DIRECTORIES[name]],
-        ...['--outDir', outputDirectory, '--logLevel', 'error'],
+        ...['--outDir', stagingDirectory, '--logLevel', 'error'],
       ]);
+      if (!fs.existsSync(outputDirectory)) {
+        fs.renameSync(stagingDirectory, outputDirectory);
+      }
     } catch (error) {
       const isLocked = error.message.includes('Found another Vite build');
       if (!isLocked || Date.now() > deadline) {
@@ -58,9 +65,7 @@ function createWebServer(directory, apiUrl) {
 /** Builds `name` ('preview' or 'console') once per stack, and serves it. */
 async function startWebApp(stack, name) {
   const outputDirectory = path.join(stack.stateDirectory, name);
-  if (!fs.existsSync(path.join(outputDirectory, 'index.html'))) {
-    await buildWebApp(name, outputDirectory);
-  }
+  await buildWebApp(name, outputDirectory);
   const server = createWebServer(outputDirectory, stack.apiUrl);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {

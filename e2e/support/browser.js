@@ -9,6 +9,8 @@ const PHONE_OPTIONS = {
   timezoneId: 'Asia/Jerusalem',
 };
 
+const PHONE_INSETS = {top: 47, bottom: 34};
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -56,4 +58,22 @@ async function shiftClock(context, clockOffsetMs) {
   }, clockOffsetMs);
 }
 
-module.exports = {PHONE_OPTIONS, getLaunchOptions, shiftClock};
+// An override lasts as long as its DevTools session.
+const sessionsByPage = new WeakMap();
+
+async function setSafeAreaInsets(page, insets) {
+  if (!sessionsByPage.has(page)) {
+    sessionsByPage.set(page, await page.context().newCDPSession(page));
+  }
+  await sessionsByPage
+    .get(page)
+    .send('Emulation.setSafeAreaInsetsOverride', {insets});
+}
+
+module.exports = {
+  PHONE_INSETS,
+  PHONE_OPTIONS,
+  getLaunchOptions,
+  setSafeAreaInsets,
+  shiftClock,
+};

@@ -1,6 +1,6 @@
 const {test: base, expect} = require('@playwright/test');
 const {startWebApp} = require('../../dev/stack/webApp');
-const {shiftClock} = require('./browser');
+const {setSafeAreaInsets, shiftClock} = require('./browser');
 const {createDevice} = require('./device');
 const {randomInt} = require('node:crypto');
 
@@ -33,6 +33,7 @@ const test = base.extend({
     ({}, use) => use(JSON.parse(process.env.E2E_STACK)),
     {scope: 'worker'},
   ],
+  safeAreaInsets: [{}, {option: true}],
   previewUrl: createWebAppFixture('preview'),
   consoleUrl: createWebAppFixture('console'),
 
@@ -49,7 +50,10 @@ const test = base.extend({
   },
 
   /** The phone that `page` shows. Call `app.launch()` first. */
-  app: ({page, previewUrl}, use) => use(createDevice(page, previewUrl)),
+  app: async ({page, previewUrl, safeAreaInsets}, use) => {
+    await setSafeAreaInsets(page, safeAreaInsets);
+    await use(createDevice(page, previewUrl));
+  },
 
   /** A second phone, with separate storage. */
   secondApp: async ({browser, previewUrl, stack, pageErrors}, use) => {

@@ -2,9 +2,10 @@ const path = require('node:path');
 const {default: AxeBuilder} = require('@axe-core/playwright');
 const {expect} = require('@playwright/test');
 const {ROOT_DIRECTORY} = require('../../dev/stack/processes');
+const {PHONE_INSETS, PHONE_OPTIONS, setSafeAreaInsets} = require('./browser');
 const {findLayoutProblems} = require('./layoutProblems');
 
-const PHONE_SCREEN = {width: 390, height: 844, insets: {top: 47, bottom: 34}};
+const PHONE_SCREEN = {...PHONE_OPTIONS.viewport, insets: PHONE_INSETS};
 const PHONE_SCREENS = [
   PHONE_SCREEN,
   {width: 320, height: 640, insets: {top: 24, bottom: 0}},
@@ -111,12 +112,11 @@ async function captureScreenshots(
   name,
   {screens = PHONE_SCREENS, colorSchemes = COLOR_SCHEMES} = {},
 ) {
-  const session = await page.context().newCDPSession(page);
   const isApp = await page.evaluate(() => Boolean(window.keviutPreview));
 
   async function applyScreen({width, height, insets = {}, fontScale = 1}) {
     await page.emulateMedia({colorScheme: colorSchemes[0]});
-    await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    await setSafeAreaInsets(page, insets);
     await page.evaluate(
       (scale) => window.keviutPreview?.setFontScale(scale),
       fontScale,

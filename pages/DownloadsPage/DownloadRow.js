@@ -11,6 +11,7 @@ import Divider from '../../components/layout/Divider';
 import ProgressBar from '../../components/ProgressBar';
 import {Caption, NameText} from '../../components/text/Text';
 import {useThemedStyles} from '../../components/theme';
+import {useIsLargeText} from '../../components/useIsLargeText';
 import {getTranslation} from '../../logic/localization/localization';
 import {radii, spacing} from '../../styles/tokens';
 import {useDownloadRow} from './useDownloadRow';
@@ -67,12 +68,22 @@ export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
 });
 
 function StatusIndicator({row: {title, status, retryItem}}) {
+  const isLargeText = useIsLargeText();
+
   if (status.name === 'failed') {
-    return (
+    const label = getTranslation('downloads.retryItem', {title});
+    return isLargeText ? (
+      <IconButton
+        icon="refresh"
+        variant="tonal"
+        label={label}
+        onPress={retryItem}
+      />
+    ) : (
       <Chip
         icon="refresh"
         label={getTranslation('common.retry')}
-        aria-label={getTranslation('downloads.retryItem', {title})}
+        aria-label={label}
         onPress={retryItem}
       />
     );

@@ -16,7 +16,7 @@ function getFollows(core) {
 test("follows one of the book's schedules, each shown with its description", async () => {
   const core = await createTestCore();
   await openSheet(core, 'mishneh_torah');
-  expect(screen.getByText(/וכל משנה תורה בפחות משנה/)).toBeOnTheScreen();
+  expect(screen.getByText(/וסיום הספר כולו בתוך שנה/)).toBeOnTheScreen();
 
   await pressButton('follow.schedule.rambam_three_chapters');
 

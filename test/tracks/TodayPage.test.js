@@ -94,7 +94,7 @@ describe('a track card', () => {
     expect(screen.getByTestId('today.completed')).toBeOnTheScreen();
     expect(screen.getByTestId('today.streak')).toHaveTextContent(/יום אחד/);
     expect(screen.getByTestId('today.card.next')).toHaveTextContent(
-      /מחר: תמורה כ״ב/,
+      /תמורה כ״ב · מחר/,
     );
   });
 
@@ -109,9 +109,9 @@ describe('a track card', () => {
     [
       {start_date: '2027-01-09', skip_dates: ['2027-01-10']},
       'אין שיעור ביום זה',
-      /מחר: ברכות ג׳/,
+      /ברכות ג׳ · מחר/,
     ],
-    [{start_date: '2027-01-13'}, 'המסלול טרם התחיל', /יום רביעי: ברכות ב׳/],
+    [{start_date: '2027-01-13'}, 'המסלול טרם התחיל', /ברכות ב׳ · יום רביעי/],
   ])(
     'a day without a unit says so and shows the next: %j',
     async (fields, expectedTitle, expectedNext) => {
