@@ -5,6 +5,7 @@ import {
 } from '../../logic/completions';
 import {getTranslation} from '../../logic/localization/localization';
 import {selectUnit} from '../catalog/selectors';
+import {formatTimestamp} from '../records/recordTypes';
 import {selectCompletionsByUnitKey} from './selectors';
 
 /**
@@ -28,13 +29,21 @@ export function createCompletionsController({
     return selectCompletionsByUnitKey(store.getState()).get(unitKey) ?? [];
   }
 
-  function createCompletion(unitKey, studyDate) {
+  // A count can have started on a clock that was ahead, and its completion must not precede it.
+  function getMarkTimeMs(unitKey) {
+    const countStartsMs = [...store.getState().records.progressEntries.values()]
+      .filter((entry) => entry.unit_key === unitKey)
+      .map((entry) => Date.parse(entry.count_started_at));
+    return Math.max(services.clock.now(), ...countStartsMs);
+  }
+
+  function createCompletion(unitKey, studyDate, completedAtMs) {
     return {
       id: services.createUuid(),
       unit_key: unitKey,
       study_date: studyDate,
       completed: true,
-      completed_at: new Date(services.clock.now()).toISOString(),
+      completed_at: formatTimestamp(completedAtMs),
     };
   }
 
@@ -74,7 +83,11 @@ export function createCompletionsController({
       );
     }
     const isReview = getCompletions(unitKey).length > 0;
-    const completion = createCompletion(unitKey, studyDate);
+    const completion = createCompletion(
+      unitKey,
+      studyDate,
+      getMarkTimeMs(unitKey),
+    );
     records.save('completions', completion);
     analytics.track('lesson_complete');
     const message = formatUnitMessage(
@@ -104,7 +117,7 @@ export function createCompletionsController({
   function markBulk(unitKeys) {
     const completions = [...new Set(unitKeys)]
       .filter((unitKey) => getCompletions(unitKey).length === 0)
-      .map((unitKey) => createCompletion(unitKey, null));
+      .map((unitKey) => createCompletion(unitKey, null, services.clock.now()));
     if (completions.length === 0) {
       return reportNoChange('tracks.marks.nothingToMark');
     }

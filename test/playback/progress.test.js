@@ -267,3 +267,13 @@ describe('sync and accounts', () => {
     expect(getEntry(core)).toBeUndefined();
   });
 });
+
+test('a count records one completion even after the clock is set back', async () => {
+  const core = await createPlayingCore(30);
+  jest.setSystemTime(new Date('2027-01-10T06:00:00+02:00'));
+  core.completions.mark(UNIT_KEY);
+
+  await advancePlayback(core, 560);
+
+  expect(getCompletions(core)).toHaveLength(1);
+});
