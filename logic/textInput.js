@@ -1,11 +1,12 @@
 // Hebrew keyboards and pasted text add these invisible characters.
-const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const SPACE_RUNS = /[ \u00a0]+/g;
+const FORMAT_CHARACTERS =
+  /[\u00ad\u061c\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const SPACE_RUNS = /[\t \u00a0\u2000-\u200a\u202f]+/g;
 const CONTROL_CHARACTERS = /[^ -~\u00a0-\uffff]/;
 
-/** Removes direction marks, collapses repeated spaces and trims `text`. */
+/** Removes invisible characters, collapses repeated spaces and trims `text`. */
 export function normalizeInput(text) {
-  return text.replace(DIRECTION_MARKS, '').replace(SPACE_RUNS, ' ').trim();
+  return text.replace(FORMAT_CHARACTERS, '').replace(SPACE_RUNS, ' ').trim();
 }
 
 /** Counts code points, as the server does. */

@@ -17,9 +17,9 @@ from keviut.catalog.hebrew import format_hebrew_numeral
 FONT_DIRECTORY = REPOSITORY_ROOT / "assets" / "fonts"
 TEXT_PATH = Path(__file__).with_name("sample_text.json")
 TITLE = "קביעות"
-INK = (28, 26, 22)
-ACCENT = (122, 46, 46)
-PAPER = (255, 253, 247)
+TEXT_COLOR = (28, 26, 22)
+ACCENT_COLOR = (122, 46, 46)
+BACKGROUND_COLOR = (255, 253, 247)
 
 # Millimetres.
 PAGE_WIDTH, PAGE_HEIGHT = 160, 226
@@ -39,7 +39,7 @@ def create_document() -> FPDF:
     document.set_creation_date(datetime(2026, 1, 1, tzinfo=UTC))
     document.set_auto_page_break(False)
     document.c_margin = 0
-    document.page_background = PAPER
+    document.page_background = BACKGROUND_COLOR
     document.add_font("serif", "", FONT_DIRECTORY / "FrankRuhlLibre-Medium.ttf")
     document.add_font("serif", "B", FONT_DIRECTORY / "FrankRuhlLibre-Bold.ttf")
     document.set_text_shaping(True, direction="rtl", script="hebr", language="heb")
@@ -56,11 +56,11 @@ def write_column(
     document: FPDF, title: str, paragraphs: Sequence[str], x: float, width: float, size: float
 ) -> None:
     """Set justified right-to-left paragraphs word by word. `**` encloses a bold lead-in."""
-    document.set_text_color(*ACCENT)
+    document.set_text_color(*ACCENT_COLOR)
     document.set_font("serif", "B", size + 1.5)
     document.set_xy(x, COLUMN_TOP - 9)
     document.cell(width, 8, title, align="C")
-    document.set_text_color(*INK)
+    document.set_text_color(*TEXT_COLOR)
 
     line_height, space_width = size * 0.5, size * 0.085
     y = COLUMN_TOP + line_height
@@ -80,7 +80,7 @@ def write_column(
             right = x + width
             for word, style, word_width in line:
                 document.set_font("serif", style, size)
-                document.set_text_color(*(ACCENT if style else INK))
+                document.set_text_color(*(ACCENT_COLOR if style else TEXT_COLOR))
                 document.set_xy(right - word_width, y - line_height)
                 document.cell(word_width, line_height, word)
                 right -= word_width + gap
@@ -90,11 +90,11 @@ def write_column(
 
 def write_page(document: FPDF, page: dict[str, Any]) -> None:
     document.add_page()
-    document.set_text_color(*INK)
+    document.set_text_color(*TEXT_COLOR)
     write_line(document, TITLE, 9, 11, align="R")
     write_line(document, page["heading"], 9, 16)
     write_line(document, f"דף לדוגמה {format_hebrew_numeral(document.page_no())}", 9, 11, align="L")
-    document.set_draw_color(*ACCENT)
+    document.set_draw_color(*ACCENT_COLOR)
     for y, line_width in ((20, 0.5), (21.2, 0.15), (FOOTER_TOP, 0.15)):
         document.set_line_width(line_width)
         document.line(MARGIN, y, PAGE_WIDTH - MARGIN, y)
@@ -105,7 +105,7 @@ def write_page(document: FPDF, page: dict[str, Any]) -> None:
     )
     write_column(document, page["source"], page["text"], center_x, CENTER_WIDTH, 13.5)
     write_column(document, "לעיון", page["questions"], MARGIN, SIDE_WIDTH, 9.5)
-    document.set_text_color(*INK)
+    document.set_text_color(*TEXT_COLOR)
     write_line(document, "קובץ לדוגמה בלבד. זה אינו הטקסט של השיעור.", FOOTER_TOP + 1, 9)
 
 

@@ -28,6 +28,7 @@ from keviut.health import router as health_router
 from keviut.live.router import router as live_router
 from keviut.logs import RequestLogMiddleware, configure_logging
 from keviut.media.router import router as media_router
+from keviut.openapi import Api
 from keviut.progress.router import router as progress_router
 from keviut.settings import ConfigurationError, get_settings
 
@@ -58,7 +59,7 @@ def create_admin_router() -> APIRouter:
 
 def create_api() -> FastAPI:
     """Return the routes and error handlers alone. No setting is read."""
-    app = FastAPI(
+    app = Api(
         title="Keviut",
         version=version("keviut"),
         lifespan=manage_connections,

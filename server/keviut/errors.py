@@ -9,12 +9,14 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
+from pydantic_core import ErrorDetails
 from redis import RedisError
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
 MAX_REPORTED_PROBLEM_COUNT = 100
+MAX_REPORTED_VALUE_LENGTH = 100
 CODES_BY_STATUS = {
     400: "invalid_request",
     401: "unauthorized",
@@ -67,6 +69,16 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", f"{resource_name} {identifier} does not exist")
 
 
+def describe_problem(problem: ErrorDetails) -> dict[str, Any]:
+    """The rejected value is omitted: it can hold an ID number or a sign-in code."""
+    # A location can end with a key that the caller chose.
+    location = [
+        part[:MAX_REPORTED_VALUE_LENGTH] if isinstance(part, str) else part
+        for part in problem["loc"]
+    ]
+    return {"location": location, "type": problem["type"], "message": problem["msg"]}
+
+
 def convert_exception(error: Exception) -> ApiError:
     match error:
         case ApiError():
@@ -75,11 +87,7 @@ def convert_exception(error: Exception) -> ApiError:
             code = CODES_BY_STATUS.get(error.status_code, HTTPStatus(error.status_code).name)
             return ApiError(error.status_code, code.lower(), error.detail, headers=error.headers)
         case RequestValidationError():
-            # The rejected values are omitted: they can hold an ID number or a sign-in code.
-            problems = [
-                {"location": problem["loc"], "type": problem["type"], "message": problem["msg"]}
-                for problem in error.errors()[:MAX_REPORTED_PROBLEM_COUNT]
-            ]
+            problems = list(map(describe_problem, error.errors()[:MAX_REPORTED_PROBLEM_COUNT]))
             return ApiError(422, "invalid_request", "Validation failed", {"problems": problems})
         case ClientDisconnect():
             return ApiError(400, "invalid_request", "The client disconnected before the body ended")

@@ -1,21 +1,33 @@
 """Field types for text that people type or paste."""
 
+from typing import Annotated
+
 import regex
 from email_validator import EmailNotValidError, validate_email
-from pydantic import BeforeValidator
+from pydantic import BeforeValidator, Field
 from pydantic_core import PydanticCustomError
 
-# Hebrew keyboards and pasted text add these invisible characters.
-DIRECTION_MARKS = regex.compile("[\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]")
-SPACE_RUNS = regex.compile("[ \u00a0]+")
+# Hebrew keyboards and pasted text add direction marks and zero-width spaces. A zero-width joiner
+# inside an emoji is part of the text.
+FORMAT_CHARACTERS = regex.compile(r"(?!\u200d\p{Extended_Pictographic})\p{Format}")
+SPACE_RUNS = regex.compile(r"[\t\p{Space_Separator}]+")
 CONTROL_CHARACTERS = regex.compile(r"[\p{Cc}\p{Cs}]")
 
 
+def remove_format_characters(text: str) -> str:
+    return FORMAT_CHARACTERS.sub("", text)
+
+
+def normalize_spacing(text: str) -> str:
+    """Remove format characters, collapse runs of spaces and tabs, and strip both ends."""
+    return SPACE_RUNS.sub(" ", remove_format_characters(text)).strip()
+
+
 def normalize_line(value: object) -> object:
-    """Remove direction marks and surplus spaces, and reject control characters."""
+    """Normalize the spacing of a string, and reject control characters."""
     if not isinstance(value, str):
         return value
-    line = SPACE_RUNS.sub(" ", DIRECTION_MARKS.sub("", value)).strip()
+    line = normalize_spacing(value)
     if CONTROL_CHARACTERS.search(line):
         raise PydanticCustomError("invalid_text", "Text must not contain control characters")
     return line
@@ -24,7 +36,7 @@ def normalize_line(value: object) -> object:
 def normalize_paragraphs(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return "\n".join(str(normalize_line(line)) for line in value.strip().splitlines())
+    return "\n".join(str(normalize_line(line)) for line in normalize_spacing(value).splitlines())
 
 
 def normalize_email(text: str) -> str:
@@ -37,3 +49,5 @@ def normalize_email(text: str) -> str:
 
 SINGLE_LINE = BeforeValidator(normalize_line)
 MULTILINE = BeforeValidator(normalize_paragraphs)
+
+Title = Annotated[str, Field(min_length=1, max_length=100), SINGLE_LINE]

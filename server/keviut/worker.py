@@ -16,7 +16,7 @@ INTERVAL_SECONDS_BY_TASK = {
 }
 
 app = Celery("keviut", broker=get_settings().redis_url)
-app.autodiscover_tasks(["keviut.accounts", "keviut.catalog", "keviut.donations", "keviut.media"])
+app.autodiscover_tasks(["keviut.catalog", "keviut.donations", "keviut.media"])
 app.conf.update(
     # Messages expire, so a worker that was stopped does not replay a backlog of identical runs.
     beat_schedule={

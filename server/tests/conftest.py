@@ -1,20 +1,28 @@
 """Tests run on real PostgreSQL and Redis, in a database and key prefix unique to the run."""
 
 import os
+import socket
 from uuid import uuid4
 
 import hypothesis
 import pytest
 from asgi_lifespan import LifespanManager
 from httpx import ASGITransport, AsyncClient
+from redis.asyncio import Redis
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import AsyncSession
+from structlog.processors import format_exc_info
+from structlog.testing import capture_logs
 
 from dev.backend.database import create_database, drop_database
 from dev.backend.environment import load_development_settings
 from keviut.app import create_app
 from keviut.connections import close_connections
 from keviut.database import Base, get_engine
+from keviut.live import events
+from keviut.rate_limits import create_limiter
 from keviut.redis_client import build_redis_key, get_redis
 from keviut.settings import get_settings
 
@@ -25,7 +33,7 @@ hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session", autouse=True)
-def test_environment(tmp_path_factory):
+def environment_variables(tmp_path_factory):
     """Sets environment variables, so that subprocesses get the same settings."""
     load_development_settings()
     run_name = f"keviut_test_{uuid4().hex[:12]}"
@@ -40,7 +48,7 @@ def test_environment(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-async def migrated_database(test_environment):
+async def migrated_database(environment_variables):
     try:
         create_database()
         yield
@@ -87,3 +95,39 @@ async def app(migrated_database):
 async def client(app, database):
     async with AsyncClient(transport=ASGITransport(app), base_url="http://testserver") as client:
         yield client
+
+
+@pytest.fixture
+def published_topics(monkeypatch):
+    topics = []
+
+    async def record_event(event):
+        topics.append(event.topic)
+
+    monkeypatch.setattr(events, "publish_event", record_event)
+    return topics
+
+
+@pytest.fixture
+def unused_port():
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        return bound_socket.getsockname()[1]
+
+
+@pytest.fixture
+def redis_outage(database, monkeypatch, unused_port):
+    """Sends the application's Redis commands to a port where nothing listens."""
+    unreachable = Redis(host="127.0.0.1", port=unused_port, retry=Retry(NoBackoff(), retries=0))
+    with monkeypatch.context() as patch:
+        patch.setattr(get_redis(), "connection_pool", unreachable.connection_pool)
+        create_limiter.cache_clear()
+        yield
+    create_limiter.cache_clear()
+
+
+@pytest.fixture
+def log_events():
+    """The server's own log events, which bypass `caplog`."""
+    with capture_logs([format_exc_info]) as events:
+        yield events

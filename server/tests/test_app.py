@@ -1,9 +1,5 @@
 import json
 import os
-import socket
-import subprocess
-import sys
-from pathlib import Path
 
 import pytest
 from fastapi import Request
@@ -13,18 +9,7 @@ from sqlalchemy import text
 from keviut.app import create_app
 from keviut.body_limit import DEFAULT_MAX_BODY_BYTES
 from keviut.database import DatabaseSession, call_after_commit, open_transaction
-
-
-def run_command(*arguments, environment):
-    executable = Path(sys.executable).with_name("keviut")
-    return subprocess.run([executable, *arguments], env=environment, capture_output=True, text=True)
-
-
-@pytest.fixture
-def closed_port():
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
+from tests.support import run_command
 
 
 @pytest.fixture
@@ -99,9 +84,9 @@ async def test_after_commit_callback_is_skipped_on_rollback(database):
     ],
 )
 def test_unreachable_service_gives_one_line_naming_the_setting(
-    migrated_database, closed_port, name, url_template
+    migrated_database, unused_port, name, url_template
 ):
-    environment = {**os.environ, name: url_template.format(port=closed_port)}
+    environment = {**os.environ, name: url_template.format(port=unused_port)}
     result = run_command("check", environment=environment)
     [message] = result.stderr.splitlines()
     assert result.returncode == 1

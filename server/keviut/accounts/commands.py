@@ -1,28 +1,16 @@
-from collections.abc import Awaitable, Callable
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.accounts import service
 from keviut.accounts.schemas import normalize_account_email
-from keviut.connections import run_async
-from keviut.database import open_transaction
+from keviut.connections import run_in_transaction
 
-Result = TypeVar("Result")
 EmailArgument = Annotated[str, typer.Argument(parser=normalize_account_email, metavar="EMAIL")]
 
 editor_commands = typer.Typer(help="Manage who can sign in to the console.", no_args_is_help=True)
 commands = typer.Typer()
 commands.add_typer(editor_commands, name="editors")
-
-
-def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
-    async def run_operation() -> Result:
-        async with open_transaction() as session:
-            return await operation(session)
-
-    return run_async(run_operation())
 
 
 @editor_commands.command("grant")

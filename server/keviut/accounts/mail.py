@@ -53,4 +53,4 @@ async def send_code_message(email: str, code: str, lifetime_minutes: int) -> Non
     except (aiosmtplib.SMTPException, OSError) as error:
         # The error's text is omitted, because an SMTP reply can quote the address.
         logger.error("smtp_failed", error=type(error).__name__, code=getattr(error, "code", None))
-        raise ApiError(503, "mail_unavailable", "The SMTP server did not take the code") from None
+        raise ApiError(503, "mail_unavailable", "The SMTP server did not accept the mail") from None

@@ -1,11 +1,10 @@
-import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, BaseModel, Field
 
-from keviut.text_input import normalize_email
+from keviut.text_input import normalize_email, remove_format_characters
 
 CODE_LENGTH = 6
 # The limits allow for the invisible characters that pasted text carries.
@@ -15,11 +14,7 @@ MAX_CODE_INPUT_LENGTH = 32
 
 def remove_invisible_characters(text: str) -> str:
     """Remove whitespace and format characters, such as direction marks."""
-    return "".join(
-        character
-        for character in text
-        if not character.isspace() and unicodedata.category(character) != "Cf"
-    )
+    return "".join(remove_format_characters(text).split())
 
 
 def normalize_account_email(text: str) -> str:

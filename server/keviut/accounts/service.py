@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.accounts.models import Account, AccountDeletion, AccountSession
+from keviut.admin.audit import AuditLog
 from keviut.digests import compute_digest
 from keviut.errors import NotFoundError
 
@@ -40,7 +41,9 @@ async def list_editor_emails(session: AsyncSession) -> list[str]:
 
 async def grant_editor_role(session: AsyncSession, email: str) -> None:
     account = await get_or_create_account(session, email)
-    account.is_editor = True
+    if not account.is_editor:
+        account.is_editor = True
+        AuditLog(session, editor_email=None).record("grant", "editors", label=email)
 
 
 async def revoke_editor_role(session: AsyncSession, email: str) -> None:
@@ -49,6 +52,7 @@ async def revoke_editor_role(session: AsyncSession, email: str) -> None:
     if account is None:
         raise NotFoundError("Editor", email)
     account.is_editor = False
+    AuditLog(session, editor_email=None).record("revoke", "editors", label=email)
     await session.execute(
         delete(AccountSession).filter_by(user_key=account.user_key, is_editor=True)
     )

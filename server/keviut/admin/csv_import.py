@@ -13,11 +13,11 @@ from pydantic import BaseModel, ValidationError
 from pydantic_core import ErrorDetails
 from pydantic_core.core_schema import ErrorType
 
-from keviut.errors import MAX_REPORTED_PROBLEM_COUNT, ApiError
+from keviut.errors import MAX_REPORTED_PROBLEM_COUNT, MAX_REPORTED_VALUE_LENGTH, ApiError
+from keviut.text_input import normalize_spacing
 
 MAX_ROW_COUNT = 10_000
 MAX_TITLE_ROW_COUNT = 20
-MAX_REPORTED_VALUE_LENGTH = 100
 DELIMITERS = ",;\t"
 CAUSES_BY_ERROR_TYPE = {
     **dict.fromkeys(get_args(ErrorType), "invalid_value"),
@@ -64,12 +64,6 @@ async def read_request_body(request: Request) -> bytes:
 CsvBody = Annotated[bytes, Depends(read_request_body)]
 
 
-def clean_cell(cell: str) -> str:
-    """Remove direction marks and other invisible characters, and collapse runs of spaces."""
-    visible_text = regex.sub(r"\p{Format}", "", unicodedata.normalize("NFC", cell))
-    return regex.sub(r"[^\S\n]+", " ", visible_text).strip()
-
-
 def normalize_header(header: str) -> str:
     return regex.sub(r"[\W_]", "", header.casefold())
 
@@ -87,7 +81,7 @@ def iterate_records(
     row_number = 0
     try:
         for row_number, record in enumerate(reader, start=1):
-            cells = [clean_cell(cell) for cell in record]
+            cells = [normalize_spacing(unicodedata.normalize("NFC", cell)) for cell in record]
             if any(cells):
                 yield row_number, cells
     except csv.Error:

@@ -1,13 +1,14 @@
-"""Pagination, sorting, search and partial updates shared by the /admin resources."""
+"""Pagination, sorting and search of the /admin lists."""
 
 from collections.abc import Mapping, Sequence
 from typing import Any, Generic, Literal, TypeVar
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, Field
 from sqlalchemy import (
     ColumnElement,
     Select,
     SQLColumnExpression,
+    Text,
     and_,
     func,
     inspect,
@@ -17,13 +18,15 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keviut.database import Base
-from keviut.errors import ApiError, NotFoundError
+from keviut.errors import ApiError
+from keviut.schemas import RowModel
+from keviut.text_input import remove_format_characters
 
 MAX_PAGE_SIZE = 1000
+# Search treats a geresh, a gershayim and typographic quotes as a keyboard's quotes.
+QUOTE_REPLACEMENTS = ("׳‘’״“”", "'''" + '"""')
 
-Item = TypeVar("Item", bound=BaseModel)
-Model = TypeVar("Model", bound=Base)
+Item = TypeVar("Item", bound=RowModel)
 
 
 class ListQuery(BaseModel):
@@ -41,44 +44,15 @@ class Page(BaseModel, Generic[Item]):
     total: int
 
 
-class PatchModel(BaseModel):
-    """A partial update: an omitted field stays unchanged, and unknown fields are ignored.
-
-    Declare a field that may be omitted but not null as `name: str = OMITTED`.
-    """
-
-    model_config = ConfigDict(str_strip_whitespace=True)
-
-
-OMITTED: Any = Field(default_factory=lambda: None)
-
-
-def apply_changes(row: object, patch: BaseModel) -> dict[str, Any]:
-    """Assign the fields that `patch` sets. Return `{field: {from, to}}` for those that changed."""
-    changes = {}
-    for name, value in patch.model_dump(exclude_unset=True).items():
-        if getattr(row, name) != value:
-            changes[name] = {"from": getattr(row, name), "to": value}
-            setattr(row, name, value)
-    return changes
-
-
-async def get_or_raise(
-    session: AsyncSession, model: type[Model], row_id: object, *, for_update: bool = False
-) -> Model:
-    row = await session.get(model, row_id, with_for_update=for_update, populate_existing=for_update)
-    if row is None:
-        raise NotFoundError(model.__name__, row_id)
-    return row
-
-
 def build_search_condition(
     text: str, search_columns: Sequence[SQLColumnExpression[Any]]
 ) -> ColumnElement[bool]:
     """True for the rows in which each word of `text` occurs in one of `search_columns`."""
+    columns = [func.translate(column, *QUOTE_REPLACEMENTS, type_=Text) for column in search_columns]
+    words = remove_format_characters(text).translate(str.maketrans(*QUOTE_REPLACEMENTS)).split()
     conditions = [
-        or_(*(column.icontains(word, autoescape=True) for column in search_columns))
-        for word in (text.split() if search_columns else ())
+        or_(*(column.icontains(word, autoescape=True) for column in columns))
+        for word in (words if columns else ())
     ]
     return and_(true(), *conditions)
 
@@ -115,5 +89,5 @@ async def fetch_page(
         .offset((query.page - 1) * query.per_page)
         .limit(query.per_page)
     )
-    items = [item_class.model_validate(row, from_attributes=True) for row in rows]
+    items = [item_class.model_validate(row) for row in rows]
     return Page(items=items, total=total or 0)

@@ -3,18 +3,22 @@
 from datetime import datetime
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Query
-from pydantic import BaseModel, Field
+from fastapi import APIRouter, Path, Query
+from pydantic import Field
 from sqlalchemy import select
 
-from keviut.admin.listing import ListQuery, Page, fetch_page, get_or_raise
+from keviut.admin.listing import ListQuery, Page, fetch_page
 from keviut.admin.models import AuditEntry
 from keviut.database import DatabaseSession
+from keviut.lookups import get_or_raise
+from keviut.schemas import RowModel
+
+MAX_ENTRY_ID = 10**15
 
 router = APIRouter(prefix="/audit-entries")
 
 
-class AuditEntryItem(BaseModel):
+class AuditEntryItem(RowModel):
     id: int
     created_at: datetime
     editor_email: str | None
@@ -52,6 +56,8 @@ async def list_audit_entries(
 
 
 @router.get("/{entry_id}")
-async def get_audit_entry(entry_id: int, session: DatabaseSession) -> AuditEntryItem:
+async def get_audit_entry(
+    entry_id: Annotated[int, Path(ge=1, le=MAX_ENTRY_ID)], session: DatabaseSession
+) -> AuditEntryItem:
     entry = await get_or_raise(session, AuditEntry, entry_id)
-    return AuditEntryItem.model_validate(entry, from_attributes=True)
+    return AuditEntryItem.model_validate(entry)

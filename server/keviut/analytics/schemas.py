@@ -23,7 +23,9 @@ class EventName(StrEnum):
 class EventCounts(BaseModel):
     model_config = ConfigDict(extra="forbid")
 
-    counts: dict[EventName, Annotated[int, Field(ge=1, le=MAX_EVENT_COUNT)]] = Field(min_length=1)
+    counts: dict[EventName, Annotated[int, Field(ge=1, le=MAX_EVENT_COUNT)]] = Field(
+        min_length=1, max_length=len(EventName)
+    )
 
 
 class DailyCounts(BaseModel):

@@ -1,5 +1,4 @@
 from collections.abc import Mapping
-from datetime import timedelta
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -8,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from keviut.analytics.models import EventCounter
 from keviut.analytics.schemas import DailyCounts, EventName
 from keviut.autocommit import execute_autocommit
-from keviut.israel_time import get_israel_date
+from keviut.israel_time import get_israel_date, list_recent_dates
 
 
 async def add_event_counts(counts: Mapping[EventName, int]) -> None:
@@ -29,8 +28,7 @@ async def add_event_counts(counts: Mapping[EventName, int]) -> None:
 
 
 async def read_daily_counts(session: AsyncSession, day_count: int) -> list[DailyCounts]:
-    today = get_israel_date()
-    dates = [today - timedelta(days=offset) for offset in reversed(range(day_count))]
+    dates = list_recent_dates(day_count)
     counters = await session.scalars(select(EventCounter).where(EventCounter.date >= dates[0]))
     counts = {(counter.date, counter.name): counter.event_count for counter in counters}
     return [

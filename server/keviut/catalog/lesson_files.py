@@ -9,11 +9,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.admin.audit import AuditLog
-from keviut.admin.listing import get_or_raise
 from keviut.catalog.changes import lock_catalog, record_lesson_change
 from keviut.catalog.models import Book, BookEdition, Edition, Lesson, Unit
 from keviut.database import equals_any
 from keviut.errors import ApiError, NotFoundError
+from keviut.lookups import get_or_raise
 from keviut.media.files import MediaFile, MediaKind
 
 LESSON_ID_NAMESPACE = UUID("0b6e67c8-5a1d-4f3e-9c27-7a2e2e8a5a12")
@@ -39,19 +39,18 @@ async def fetch_stored_files(
     session: AsyncSession, book: Book, edition: Edition
 ) -> dict[tuple[str, MediaKind], StoredFile]:
     """Return the files of the edition's lessons, by unit key and kind."""
-    is_published = func.coalesce(Lesson.published_at <= datetime.now(UTC), False)
     rows = await session.execute(
         select(Unit.key, Lesson.audio_path, Lesson.audio_bytes, Lesson.pdf_path, Lesson.pdf_bytes)
-        .add_columns(is_published.label("is_published"))
+        .add_columns(func.coalesce(Lesson.published_at <= datetime.now(UTC), False))
         .join_from(Lesson, Unit)
         .where(Unit.book_id == book.id, Lesson.edition == edition)
     )
     files: dict[tuple[str, MediaKind], StoredFile] = {}
-    for row in rows:
-        if row.audio_path:
-            files[row.key, "audio"] = StoredFile(row.audio_path, row.audio_bytes, row.is_published)
-        if row.pdf_path:
-            files[row.key, "pdf"] = StoredFile(row.pdf_path, row.pdf_bytes, row.is_published)
+    for key, audio_path, audio_bytes, pdf_path, pdf_bytes, is_published in rows.all():
+        if audio_path:
+            files[key, "audio"] = StoredFile(audio_path, audio_bytes, is_published)
+        if pdf_path:
+            files[key, "pdf"] = StoredFile(pdf_path, pdf_bytes, is_published)
     return files
 
 

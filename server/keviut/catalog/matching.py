@@ -12,13 +12,16 @@ from operator import attrgetter
 from typing import Literal
 
 from keviut.catalog.hebrew import parse_number, split_words
-from keviut.catalog.title_index import TitleIndex, TitleMatch, split_significant_words
+from keviut.catalog.title_index import TitleIndex, split_significant_words
 from keviut.catalog.tree import Node
 from keviut.media.files import KINDS_BY_EXTENSION, MediaKind
 
 MatchStatus = Literal["matched", "unmatched", "ambiguous", "duplicate", "unsupported", "ignored"]
 
-IGNORED_NAMES = {"thumbs.db", "desktop.ini", "__macosx"}
+# Hidden files and directories, and those that Windows and macOS add.
+IGNORED_PATH = re.compile(
+    r"(?:^|/)(?:\.[^./]|(?:thumbs\.db|desktop\.ini|__macosx)(?:/|$))", re.IGNORECASE
+)
 # Windows hides extensions, so people type them a second time.
 EXTENSION = re.compile(rf"(?:\.({'|'.join(KINDS_BY_EXTENSION)}))+$", re.IGNORECASE | re.ASCII)
 ENGLISH_LEAF_WORDS = split_words("daf page perek chapter siman section torah remez iggeret chelek")
@@ -38,11 +41,6 @@ class FileMatch:
         return self.candidates[0] if len(self.candidates) == 1 else None
 
 
-def has_title(node: Node | None, title: TitleMatch) -> bool:
-    """Whether `node` or one of its ancestors has the title."""
-    return node is not None and (node in title.nodes or has_title(node.parent, title))
-
-
 class LeafMatcher:
     def __init__(self, root: Node) -> None:
         self._titles = TitleIndex(root)
@@ -59,8 +57,8 @@ class LeafMatcher:
             first_label_words.add(leaf.label_he.split()[0])
         self._leaf_words = {*ENGLISH_LEAF_WORDS, *split_words(" ".join(first_label_words))}
 
-    def _iterate_readings(self, words: Words) -> Iterator[tuple[Words, Sequence[Node]]]:
-        """Yield each way to read `words` as titles and an ending, with the leaves so ending."""
+    def _iterate_parses(self, words: Words) -> Iterator[tuple[Words, Sequence[Node]]]:
+        """Yield each split of `words` into titles and a suffix, with the suffix's leaves."""
         if self._has_named_leaves and (titles := self._titles.find_titles(words)):
             yield (
                 words,
@@ -80,7 +78,7 @@ class LeafMatcher:
             for directory in directories
             for title in self._titles.find_titles(split_significant_words(directory))
         ]
-        for prefix, leaves in self._iterate_readings(split_significant_words(stem)):
+        for prefix, leaves in self._iterate_parses(split_significant_words(stem)):
             if not leaves:
                 continue
             stem_titles = self._titles.find_titles(prefix)
@@ -90,7 +88,7 @@ class LeafMatcher:
             titles = [*directory_titles, *stem_titles]
             candidates = list(leaves)
             for title in titles:
-                candidates = [leaf for leaf in candidates if has_title(leaf, title)]
+                candidates = [leaf for leaf in candidates if leaf in title.leaves]
             if candidates:
                 direct_children = [
                     leaf for leaf in candidates if titles and leaf.parent in titles[-1].nodes
@@ -99,9 +97,10 @@ class LeafMatcher:
         return []
 
     def match_file(self, file_name: str) -> FileMatch:
-        *directories, base_name = parts = re.split(r"[/\\]", file_name)
-        if any(part.casefold() in IGNORED_NAMES or re.match(r"\.[^.]", part) for part in parts):
+        path = file_name.replace("\\", "/")
+        if IGNORED_PATH.search(path):
             return FileMatch(file_name, "ignored")
+        *directories, base_name = path.split("/")
         extension = EXTENSION.search(base_name)
         if extension is None:
             return FileMatch(file_name, "unsupported")

@@ -3,17 +3,10 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import AliasPath, BaseModel, ConfigDict, Field
+from pydantic import AliasPath, BaseModel, Field
 
 from keviut.catalog.models import AchievementRule, CollectionKind, Edition
-
-
-class RowModel(BaseModel):
-    """A response body that is validated from an ORM object."""
-
-    model_config = ConfigDict(
-        from_attributes=True, json_schema_serialization_defaults_required=True
-    )
+from keviut.schemas import RowModel
 
 
 class PublicCollection(RowModel):

@@ -22,13 +22,11 @@ from keviut.catalog.schemas import (
 )
 from keviut.catalog.tree import load_tree
 from keviut.errors import NotFoundError
+from keviut.lookups import fetch_or_raise
 
 
 async def fetch_book(session: AsyncSession, book_key: str) -> Book:
-    book = await session.scalar(select(Book).where(Book.key == book_key))
-    if book is None:
-        raise NotFoundError("Book", book_key)
-    return book
+    return await fetch_or_raise(session, select(Book).where(Book.key == book_key), book_key)
 
 
 async def count_published_lessons(session: AsyncSession) -> dict[UUID, int]:
@@ -148,7 +146,5 @@ async def fetch_branch_lessons(session: AsyncSession, branch_key: str) -> Branch
 
 
 async def fetch_lesson(session: AsyncSession, lesson_id: UUID) -> PublicLesson:
-    lesson = await session.scalar(select_published_lessons().where(Lesson.id == lesson_id))
-    if lesson is None:
-        raise NotFoundError("Lesson", lesson_id)
-    return PublicLesson.model_validate(lesson)
+    statement = select_published_lessons().where(Lesson.id == lesson_id)
+    return PublicLesson.model_validate(await fetch_or_raise(session, statement, lesson_id))

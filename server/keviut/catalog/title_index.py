@@ -37,6 +37,8 @@ class TitleMatch(NamedTuple):
     """`nodes` all have the title, which ends before the word at `end_index`."""
 
     nodes: frozenset[Node]
+    # The leaves in the subtrees of `nodes`.
+    leaves: frozenset[Node]
     end_index: int
 
 
@@ -69,6 +71,7 @@ class TitleIndex:
         self._nodes_by_exact_key: dict[str, set[Node]] = defaultdict(set)
         self._nodes_by_loose_key: dict[str, set[Node]] = defaultdict(set)
         self._nodes_by_initials: dict[str, set[Node]] = defaultdict(set)
+        self._leaves_by_nodes: dict[frozenset[Node], frozenset[Node]] = {}
         self._matches_by_words: dict[tuple[str, ...], list[TitleMatch]] = {}
         for node in root.iterate_subtree():
             if node.number is None:
@@ -83,9 +86,15 @@ class TitleIndex:
         if (
             len(words) == 2
             and not node.is_leaf
-            and all(len(w) > 1 and not w.isascii() for w in words)
+            and all(len(word) > 1 and not word.isascii() for word in words)
         ):
             self._nodes_by_initials[words[0][0] + words[1][0]].add(node)
+
+    def _create_match(self, nodes: frozenset[Node], end_index: int) -> TitleMatch:
+        if nodes not in self._leaves_by_nodes:
+            leaves = (leaf for node in nodes for leaf in node.list_leaves())
+            self._leaves_by_nodes[nodes] = frozenset(leaves)
+        return TitleMatch(nodes, self._leaves_by_nodes[nodes], end_index)
 
     def _find_longest_title(self, words: tuple[str, ...], start_index: int) -> TitleMatch | None:
         for end_index in range(
@@ -98,7 +107,7 @@ class TitleIndex:
                 or self._nodes_by_initials.get(" ".join(span))
             )
             if nodes:
-                return TitleMatch(frozenset(nodes), end_index)
+                return self._create_match(frozenset(nodes), end_index)
         return None
 
     def find_titles(self, words: tuple[str, ...]) -> list[TitleMatch]:

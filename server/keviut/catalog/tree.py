@@ -17,6 +17,7 @@ from keviut.database import equals_any
 PATH_SEPARATOR = " › "
 MAX_SLUG_LENGTH = 80
 MAX_KEY_LENGTH = 300
+MAX_UNIT_COUNT = 20_000
 
 
 @dataclass(eq=False)
@@ -112,19 +113,15 @@ async def fetch_unit_rows(session: AsyncSession, book: Book) -> dict[UUID, dict[
 
 
 async def load_tree(session: AsyncSession, book: Book) -> Node:
+    columns = (Unit.key, Unit.label_he, Unit.is_leaf, Unit.is_listed, Unit.number, Unit.last_number)
+    rows = await session.execute(
+        select(Unit.id, Unit.parent_id, *columns).filter_by(book_id=book.id).order_by(Unit.position)
+    )
     root = Node(book.key, book.title_he)
     nodes_by_id: dict[UUID | None, Node] = {None: root}
-    for unit_id, row in (await fetch_unit_rows(session, book)).items():
-        node = Node(
-            row["key"],
-            row["label_he"],
-            row["is_leaf"],
-            row["is_listed"],
-            row["number"],
-            row["last_number"],
-            unit_id,
-        )
-        nodes_by_id[unit_id] = nodes_by_id[row["parent_id"]].add_child(node)
+    for unit_id, parent_id, key, label_he, is_leaf, is_listed, number, last_number in rows.all():
+        node = Node(key, label_he, is_leaf, is_listed, number, last_number, unit_id)
+        nodes_by_id[unit_id] = nodes_by_id[parent_id].add_child(node)
     return root
 
 

@@ -1,8 +1,7 @@
 from fastapi import APIRouter
 
-from keviut.community import admin_classes, admin_group_links, admin_memberships
+from keviut.community.admin import classes, group_links, join_requests, memberships
 
 router = APIRouter()
-router.include_router(admin_classes.router)
-router.include_router(admin_memberships.router)
-router.include_router(admin_group_links.router)
+for module in (classes, memberships, join_requests, group_links):
+    router.include_router(module.router)

@@ -2,10 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 import regex
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
 from pydantic_core import PydanticCustomError
 
-from keviut.text_input import MULTILINE, SINGLE_LINE, normalize_email
+from keviut.schemas import RowModel
+from keviut.text_input import MULTILINE, SINGLE_LINE, Title, normalize_email
 
 TIME_OF_DAY = regex.compile(
     r"(?P<hour>[01]?[0-9]|2[0-3]):(?P<minute>[0-5][0-9])(?::00)?\s?(?P<period>[ap]m)?",
@@ -44,7 +45,6 @@ def normalize_https_url(url: str) -> str:
     return "https" + url[len("https") :]
 
 
-Title = Annotated[str, Field(min_length=1, max_length=100), SINGLE_LINE]
 City = Annotated[str, Field(min_length=1, max_length=50), SINGLE_LINE]
 Venue = Annotated[str, Field(max_length=100), SINGLE_LINE]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
@@ -58,13 +58,8 @@ Description = Annotated[str, Field(max_length=1000), MULTILINE]
 HttpsUrl = Annotated[str, Field(max_length=500), SINGLE_LINE, AfterValidator(normalize_https_url)]
 
 
-class Item(BaseModel):
-    model_config = ConfigDict(from_attributes=True)
-
+class ClassItem(RowModel):
     id: UUID
-
-
-class ClassItem(Item):
     title_he: str
     city_he: str
     venue_he: str
@@ -75,13 +70,15 @@ class ClassItem(Item):
     contact_note: str
 
 
-class MembershipItem(Item):
+class MembershipItem(RowModel):
+    id: UUID
     title_he: str
     description_he: str
     open: bool
 
 
-class GroupLinkItem(Item):
+class GroupLinkItem(RowModel):
+    id: UUID
     theme_he: str
     url: str
 

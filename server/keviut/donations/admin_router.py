@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, datetime, time
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -6,7 +6,8 @@ from fastapi import APIRouter, Query, Response
 from sqlalchemy import Select, func, select
 
 from keviut.admin.audit import Audit, AuditLog
-from keviut.admin.listing import Page, apply_changes, apply_search, fetch_page, get_or_raise
+from keviut.admin.editing import apply_changes
+from keviut.admin.listing import Page, apply_search, fetch_page
 from keviut.database import DatabaseSession
 from keviut.donations.admin_schemas import (
     DailyTotal,
@@ -19,8 +20,9 @@ from keviut.donations.csv_export import render_csv
 from keviut.donations.models import Dedication
 from keviut.donations.service import expire_pending_donations
 from keviut.errors import ApiError
-from keviut.israel_time import ISRAEL_TIME_ZONE, get_israel_date
+from keviut.israel_time import ISRAEL_TIME_ZONE, get_israel_date, list_recent_dates
 from keviut.live import publish_after_commit
+from keviut.lookups import get_or_raise
 
 EXPORT_BATCH_SIZE = 500
 FILTER_FIELDS = {"status", "type", "is_hidden", "is_receipt_failed", "has_payment_mismatch"}
@@ -111,14 +113,14 @@ async def list_daily_donation_totals(
     session: DatabaseSession, days: Annotated[int, Query(ge=1, le=366)] = 30
 ) -> list[DailyTotal]:
     """Paid donations by their payment date in Israel, oldest first. Refunds are excluded."""
-    first_date = get_israel_date() - timedelta(days=days - 1)
+    dates = list_recent_dates(days)
     payment_date = func.date(func.timezone(ISRAEL_TIME_ZONE.key, Dedication.paid_at)).label("day")
     rows = await session.execute(
         select(payment_date, func.count(), func.sum(Dedication.amount_ils))
         .where(
             Dedication.status == "paid",
             Dedication.amount_ils > 0,
-            Dedication.paid_at >= datetime.combine(first_date, time.min, ISRAEL_TIME_ZONE),
+            Dedication.paid_at >= datetime.combine(dates[0], time.min, ISRAEL_TIME_ZONE),
         )
         .group_by(payment_date)
     )
@@ -126,7 +128,6 @@ async def list_daily_donation_totals(
         day: DailyTotal(date=day, donation_count=donation_count, total_ils=total_ils)
         for day, donation_count, total_ils in rows
     }
-    dates = (first_date + timedelta(days=index) for index in range(days))
     return [totals_by_date.get(day, DailyTotal(date=day)) for day in dates]
 
 

@@ -1,11 +1,13 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, Field
 
-from keviut.admin.listing import OMITTED, ListQuery, PatchModel
+from keviut.admin.editing import OMITTED, PatchModel
+from keviut.admin.listing import ListQuery
 from keviut.donations.models import DedicationType, DonationStatus
 from keviut.donations.schemas import DedicationName
+from keviut.schemas import RowModel
 
 MAX_MANUAL_AMOUNT_ILS = 10_000_000
 
@@ -19,9 +21,7 @@ class DedicationQuery(ListQuery):
     is_new: bool | None = Field(default=None, description="Paid and not reviewed")
 
 
-class DedicationItem(BaseModel):
-    model_config = ConfigDict(from_attributes=True)
-
+class DedicationItem(RowModel):
     id: UUID
     type: DedicationType
     name_text: str

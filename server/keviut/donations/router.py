@@ -16,12 +16,13 @@ from keviut.donations.schemas import (
     DonationState,
     PublicDedication,
 )
-from keviut.errors import NotFoundError
 from keviut.israel_time import get_israel_date
+from keviut.lookups import get_or_raise
 from keviut.rate_limits import ClientAddress, enforce_rate_limit, enforce_rate_limit_if_available
 
 CREATE_RATE_LIMIT = "30/hour"
-POLL_RATE_LIMIT = "60/minute"
+# Per donation, since each request can cause a call to the provider.
+RECONCILIATION_RATE_LIMIT = "60/minute"
 MAX_LISTED_DEDICATION_COUNT = 500
 RETURN_PAGE = files(__package__).joinpath("return_page.html").read_text(encoding="utf-8")
 
@@ -53,6 +54,9 @@ async def receive_donation_webhook(body: WebhookBody) -> None:
             select(Dedication).where(Dedication.provider_page_id == body.low_profile_id)
         )
     if donation:
+        await enforce_rate_limit_if_available(
+            "donation-webhook", str(donation.id), RECONCILIATION_RATE_LIMIT
+        )
         await service.reconcile_donation(donation)
 
 
@@ -60,10 +64,10 @@ async def receive_donation_webhook(body: WebhookBody) -> None:
 async def get_donation(donation_id: UUID, response: Response) -> DonationState:
     """Reconciles an unconfirmed donation first, so a missing webhook does not delay it."""
     async with open_transaction() as session:
-        donation = await session.get(Dedication, donation_id)
-    if donation is None:
-        raise NotFoundError("Donation", donation_id)
-    await enforce_rate_limit_if_available("donation-poll", str(donation_id), POLL_RATE_LIMIT)
+        donation = await get_or_raise(session, Dedication, donation_id)
+    await enforce_rate_limit_if_available(
+        "donation-poll", str(donation_id), RECONCILIATION_RATE_LIMIT
+    )
     await service.try_reconcile_donation(donation)
 
     response.headers["Cache-Control"] = "no-store"

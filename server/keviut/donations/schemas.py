@@ -6,6 +6,7 @@ import regex
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 
 from keviut.donations.models import DedicationType, DonationStatus
+from keviut.schemas import RowModel
 from keviut.text_input import SINGLE_LINE, normalize_email
 
 MIN_AMOUNT_ILS = 10
@@ -56,10 +57,8 @@ class DonationCreate(BaseModel):
     id_number: IdNumber = Field(repr=False)
 
 
-class DonationState(BaseModel):
+class DonationState(RowModel):
     """Readable by anyone who has the id, so it holds no personal data."""
-
-    model_config = ConfigDict(from_attributes=True)
 
     id: UUID
     status: DonationStatus
@@ -74,10 +73,8 @@ class DonationAvailability(BaseModel):
     is_enabled: bool
 
 
-class PublicDedication(BaseModel):
+class PublicDedication(RowModel):
     """Omits the id, which would give access to the donation's state."""
-
-    model_config = ConfigDict(from_attributes=True)
 
     type: DedicationType
     name_text: str

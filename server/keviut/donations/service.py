@@ -160,17 +160,19 @@ async def expire_pending_donations(session: AsyncSession) -> None:
 async def reconcile_due_donations() -> None:
     """Expire donations, then reconcile pending ones on every run and failed ones less often."""
     now = datetime.now(UTC)
+    is_interval_over = (Dedication.status == "pending") | (
+        Dedication.reconciled_at <= now - FAILED_RECONCILIATION_INTERVAL
+    )
+    # The last attempt follows the end of the period, however long the worker was stopped.
+    is_within_period = Dedication.reconciled_at < Dedication.created_at + RECONCILIATION_PERIOD
     async with open_transaction() as session:
         await expire_pending_donations(session)
         due_donations = await session.scalars(
             select(Dedication)
             .where(
                 Dedication.status.in_(UNCONFIRMED_STATUSES),
-                Dedication.created_at > now - RECONCILIATION_PERIOD,
                 Dedication.provider_page_id.is_not(None),
-                (Dedication.status == "pending")
-                | Dedication.reconciled_at.is_(None)
-                | (Dedication.reconciled_at <= now - FAILED_RECONCILIATION_INTERVAL),
+                Dedication.reconciled_at.is_(None) | (is_interval_over & is_within_period),
             )
             .order_by(Dedication.reconciled_at.nulls_first())
             .limit(RECONCILIATION_BATCH_SIZE)

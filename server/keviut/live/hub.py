@@ -2,9 +2,10 @@
 
 import asyncio
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from uuid import UUID
 
+from pydantic import ValidationError
 from redis import RedisError
 
 from keviut.live.events import Event, Topic, get_channel_name
@@ -26,7 +27,7 @@ class Subscriber:
         self._topics.add(topic)
         self._has_topics.set()
 
-    async def take_topics(self) -> set[Topic]:
+    async def dequeue_topics(self) -> set[Topic]:
         await self._has_topics.wait()
         self._has_topics.clear()
         topics, self._topics = self._topics, set()
@@ -71,4 +72,6 @@ class Hub:
                     # A write exposes a connection that was dropped without being closed.
                     await pubsub.ping()
                 elif message["type"] == "message":
-                    self.dispatch_event(Event.model_validate_json(message["data"]))
+                    # During an upgrade, a newer process can publish a topic that this one lacks.
+                    with suppress(ValidationError):
+                        self.dispatch_event(Event.model_validate_json(message["data"]))

@@ -38,7 +38,7 @@ router = APIRouter(lifespan=run_hub)
 async def send_topics(websocket: WebSocket, subscriber: Subscriber) -> None:
     with suppress(WebSocketDisconnect):
         while True:
-            for topic in await subscriber.take_topics():
+            for topic in await subscriber.dequeue_topics():
                 await websocket.send_json({"topic": topic})
 
 
@@ -50,7 +50,7 @@ async def receive_text(websocket: WebSocket) -> str:
     return message.get("text") or ""
 
 
-async def serve_account(websocket: WebSocket, hub: Hub, subscriber: Subscriber) -> int:
+async def subscribe_to_account(websocket: WebSocket, hub: Hub, subscriber: Subscriber) -> int:
     """Wait for a token and subscribe to its account. Returns the code to close with."""
     try:
         message = TokenMessage.model_validate_json(await receive_text(websocket))
@@ -75,7 +75,7 @@ async def stream_changes(websocket: WebSocket) -> None:
         await websocket.accept()
         sender = asyncio.create_task(send_topics(websocket, subscriber))
         try:
-            close_code = await serve_account(websocket, hub, subscriber)
+            close_code = await subscribe_to_account(websocket, hub, subscriber)
         finally:
             sender.cancel()
         await websocket.close(close_code)

@@ -30,7 +30,7 @@ def remove_if_older(path: Path, cutoff: datetime) -> None:
 
 
 async def remove_unreferenced_files(session: AsyncSession) -> None:
-    """Note each unreferenced file, and delete those that stayed so for the retention period."""
+    """Record each unreferenced file, and delete those recorded before the retention period."""
     await lock_catalog(session)
     now = datetime.now(UTC)
     cutoff = now - RETENTION_PERIOD
@@ -43,13 +43,13 @@ async def remove_unreferenced_files(session: AsyncSession) -> None:
     )
     unreferenced_paths = stored_paths.difference(referenced_paths)
 
-    noted_files = (await session.scalars(select(UnreferencedFile))).all()
-    for noted_file in noted_files:
-        if noted_file.path not in unreferenced_paths:
-            await session.delete(noted_file)
-        elif noted_file.found_at < cutoff:
-            remove_if_older(directory / noted_file.path, cutoff)
-    new_paths = unreferenced_paths - {noted_file.path for noted_file in noted_files}
+    tracked_files = (await session.scalars(select(UnreferencedFile))).all()
+    for tracked_file in tracked_files:
+        if tracked_file.path not in unreferenced_paths:
+            await session.delete(tracked_file)
+        elif tracked_file.found_at < cutoff:
+            remove_if_older(directory / tracked_file.path, cutoff)
+    new_paths = unreferenced_paths - {tracked_file.path for tracked_file in tracked_files}
     session.add_all(UnreferencedFile(path=path, found_at=now) for path in new_paths)
 
     for abandoned_path in get_incoming_directory().glob("*"):

@@ -17,17 +17,19 @@ def hash_file(path: Path) -> str:
 
 
 def read_media_file(path: Path, kind: MediaKind) -> MediaFile:
-    # Imported here, so that only worker processes hold FFmpeg and pypdf in memory.
-    from keviut.media.audio import measure_audio
-    from keviut.media.pdf import check_pdf
-
+    """Each parser is imported on first use, so that only a worker that needs it loads it."""
     byte_count = path.stat().st_size
     if byte_count > MAX_BYTES_BY_KIND[kind]:
         message = f"the file has {byte_count} bytes, and the limit is {MAX_BYTES_BY_KIND[kind]}"
         raise InvalidMediaError("file_too_large", message)
     if kind == "pdf":
+        from keviut.media.pdf import check_pdf
+
         check_pdf(path)
         return MediaFile(hash_file(path), "pdf", byte_count, None)
+
+    from keviut.media.audio import measure_audio
+
     extension, duration_seconds = measure_audio(path)
     return MediaFile(hash_file(path), extension, byte_count, duration_seconds)
 

@@ -10,7 +10,7 @@ from keviut.media.files import InvalidMediaError
 
 MARKER_SEARCH_BYTES = 4096
 
-# pypdf warns about every defect that it repairs, and the import report has no use for those.
+# pypdf warns about every defect that it repairs, which would clutter the import report.
 logging.getLogger("pypdf").setLevel(logging.ERROR)
 
 

@@ -15,8 +15,10 @@ from pydantic import (
 )
 from pydantic.json_schema import SkipJsonSchema
 
+from keviut.catalog.models import Edition
+from keviut.catalog.tree import MAX_KEY_LENGTH
+
 MAX_LIST_LENGTH = 500
-MAX_KEY_LENGTH = 300
 MAX_NOTE_LENGTH = 500
 MAX_SECONDS = 1_000_000
 MAX_UNITS_PER_DAY = 100
@@ -65,7 +67,7 @@ class Follow(BaseModel):
     active: bool
     start_unit_key: Key | None
     units_per_day: Annotated[int, Field(ge=1, le=MAX_UNITS_PER_DAY)] | None
-    edition: Literal["standard", "chavruta"] | None
+    edition: Edition | None
     backlog_dismissed_through: date | None
     updated_at: Timestamp
 

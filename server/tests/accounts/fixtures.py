@@ -1,24 +1,17 @@
-import socket
-
 import pytest
 from aiosmtpd.controller import Controller
-from redis.asyncio import Redis
-from redis.asyncio.retry import Retry
-from redis.backoff import NoBackoff
 
 from dev.backend.mail_server import HOST, Mailbox
 from keviut.accounts.service import get_or_create_account, grant_editor_role
 from keviut.accounts.sessions import start_session
 from keviut.database import open_transaction
-from keviut.rate_limits import create_limiter
-from keviut.redis_client import get_redis
 
 
 @pytest.fixture
 def create_headers(database):
     """Returns a function that starts a session for `email` and returns its request headers."""
 
-    async def create(email, *, is_editor=False):
+    async def create_session_headers(email, *, is_editor=False):
         async with open_transaction() as session:
             if is_editor:
                 await grant_editor_role(session, email)
@@ -26,7 +19,7 @@ def create_headers(database):
             result = await start_session(session, account, is_editor=is_editor)
         return {"Authorization": f"Bearer {result.token}"}
 
-    return create
+    return create_session_headers
 
 
 @pytest.fixture
@@ -40,25 +33,18 @@ async def editor_headers(create_headers):
 
 
 @pytest.fixture
-def unused_port():
-    with socket.socket() as probe:
-        probe.bind((HOST, 0))
-        return probe.getsockname()[1]
-
-
-@pytest.fixture
 def start_mail_server(unused_port, override_settings):
     """Returns a function that starts an SMTP server with aiosmtpd options and returns its mail."""
     controllers = []
 
-    def start(**options):
+    def start_server(**options):
         mailbox = Mailbox()
         controllers.append(Controller(mailbox, hostname=HOST, port=unused_port, **options))
         controllers[-1].start()
         override_settings(smtp_host=HOST, smtp_port=unused_port)
         return mailbox
 
-    yield start
+    yield start_server
     for controller in controllers:
         controller.stop()
 
@@ -69,11 +55,6 @@ def mailbox(start_mail_server):
 
 
 @pytest.fixture
-def redis_outage(database, monkeypatch, unused_port):
-    """Sends the application's Redis commands to a port where nothing listens."""
-    unreachable = Redis(host=HOST, port=unused_port, retry=Retry(NoBackoff(), retries=0))
-    with monkeypatch.context() as patch:
-        patch.setattr(get_redis(), "connection_pool", unreachable.connection_pool)
-        create_limiter.cache_clear()
-        yield
-    create_limiter.cache_clear()
+def editor_client(client, editor_headers):
+    client.headers.update(editor_headers)
+    return client

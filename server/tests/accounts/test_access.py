@@ -8,17 +8,14 @@ import jwt
 import pytest
 import time_machine
 
-from keviut.app import create_api
+from tests.support import OPERATIONS
 
 PUBLIC_PATH_PATTERN = re.compile(
     r"/(health|catalog|schedules|books|lessons|media|learn|analytics|donations|dedications"
     r"|classes|memberships|group-links|auth/(code|verify|editor/verify))(/|$)"
 )
 PRIVATE_OPERATIONS = {
-    (method.upper(), path): operation
-    for path, operations in create_api().openapi()["paths"].items()
-    for method, operation in operations.items()
-    if not PUBLIC_PATH_PATTERN.match(path)
+    key: operation for key, operation in OPERATIONS.items() if not PUBLIC_PATH_PATTERN.match(key[1])
 }
 ADMIN_OPERATIONS = [key for key in PRIVATE_OPERATIONS if key[1].startswith("/admin/")]
 
@@ -37,9 +34,12 @@ def get_claims(headers):
     return jwt.decode(token, options={"verify_signature": False})
 
 
-def test_private_operations_declare_their_bearer_token():
+def test_operations_were_enumerated():
     assert ("PUT", "/progress") in PRIVATE_OPERATIONS
-    assert ("GET", "/admin/analytics") in ADMIN_OPERATIONS
+    assert ("PUT", "/admin/units/{unit_id}/files/audio") in ADMIN_OPERATIONS
+
+
+def test_private_operations_declare_their_bearer_token():
     assert [key for key, value in PRIVATE_OPERATIONS.items() if "security" not in value] == []
 
 
@@ -85,3 +85,24 @@ async def test_admin_operations_reject_an_editors_learner_token(
     headers = await create_headers("editor@example.org")
 
     await assert_rejected(client, ADMIN_OPERATIONS, headers, 403, "editor_required")
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("put", f"/admin/units/{uuid4()}/files/audio"),
+        ("put", f"/admin/units/{uuid4()}/files/pdf"),
+        ("post", f"/admin/books/{uuid4()}/units/import"),
+        ("post", "/admin/classes/import"),
+    ],
+    ids=["audio", "pdf", "units", "classes"],
+)
+async def test_upload_is_rejected_before_its_body_is_read(client, learner_headers, method, path):
+    read_chunks = []
+
+    async def generate_body():
+        read_chunks.append(b"chunk")
+        yield b"chunk"
+
+    response = await client.request(method, path, headers=learner_headers, content=generate_body())
+    assert (response.status_code, read_chunks) == (403, [])

@@ -10,6 +10,7 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import select
 
 from keviut.accounts.models import SignInCode
+from keviut.digests import compute_digest
 
 EMAIL = "learner@example.org"
 
@@ -45,12 +46,15 @@ async def test_emailed_code_gives_a_working_token(client, code):
     assert response.status_code == 200
 
 
-async def test_message_is_in_hebrew_with_the_code_only_in_its_body(mailbox, code):
+async def test_message_has_hebrew_headers(mailbox, code):
     message = mailbox.messages[EMAIL]
 
     assert message["Subject"] == "קוד הכניסה לקביעות"
     assert message["From"].addresses[0].display_name == "קביעות"
-    assert code in message.get_body(("html",)).get_content()
+
+
+async def test_html_part_has_the_code(mailbox, code):
+    assert code in mailbox.messages[EMAIL].get_body(("html",)).get_content()
 
 
 @pytest.mark.parametrize(
@@ -127,13 +131,11 @@ async def test_new_code_replaces_the_previous_one(client, mailbox, monkeypatch):
     assert (await verify_code(client, "222222")).status_code == 200
 
 
-async def test_neither_code_nor_address_is_stored_in_clear(session, code):
+async def test_code_and_address_are_stored_as_keyed_digests(session, code):
     stored = (await session.scalars(select(SignInCode))).one()
 
-    assert [len(bytes.fromhex(stored.code_digest)), len(bytes.fromhex(stored.email_digest))] == [
-        32,
-        32,
-    ]
+    assert stored.email_digest == compute_digest(EMAIL)
+    assert stored.code_digest == compute_digest(EMAIL, code)
 
 
 async def test_sixth_code_in_an_hour_is_rate_limited(client, mailbox):
@@ -219,7 +221,9 @@ async def test_starttls_is_not_downgraded_to_plain_text(client, mailbox, overrid
     assert ((await request_code(client)).status_code, mailbox.messages) == (503, {})
 
 
-async def test_logs_contain_no_address_code_or_token(client, mailbox, caplog, override_settings):
+async def test_logs_contain_no_address_code_or_token(
+    client, mailbox, caplog, log_events, override_settings
+):
     caplog.set_level(logging.DEBUG)
     await request_code(client)
     code = mailbox.get_code(EMAIL)
@@ -229,7 +233,8 @@ async def test_logs_contain_no_address_code_or_token(client, mailbox, caplog, ov
     await request_code(client)
 
     # "mail.log" belongs to the test's SMTP server.
-    text = "\n".join(record.getMessage() for record in caplog.records if record.name != "mail.log")
+    library_lines = [record.getMessage() for record in caplog.records if record.name != "mail.log"]
+    text = "\n".join([*library_lines, *map(str, log_events)])
     assert "smtp_failed" in text
     assert [secret for secret in (EMAIL, f"'{code}'", token) if secret in text] == []
 

@@ -18,6 +18,13 @@ async def test_search_requires_every_word(editor_client, book):
     assert await list_keys(editor_client, "q=שבת ג'") == (1, ["shabbat/3"])
 
 
+@pytest.mark.parametrize("text", ["רמב״ם", 'רמב"ם', "רמב”ם", "\u200fרמב״ם\u200f"])
+@pytest.mark.parametrize("title", ["רמב״ם יומי", 'רמב"ם יומי'])
+async def test_search_ignores_the_form_of_quotes_and_direction_marks(editor_client, title, text):
+    await editor_client.post("/admin/memberships", json={"title_he": title})
+    assert (await editor_client.get("/admin/memberships", params={"q": text})).json()["total"] == 1
+
+
 async def test_search_treats_wildcards_as_text(editor_client, book):
     assert await list_keys(editor_client, "q=%25") == (0, [])
 

@@ -78,12 +78,6 @@ def media_directory(tmp_path, override_settings):
 
 
 @pytest.fixture
-def editor_client(client, editor_headers):
-    client.headers.update(editor_headers)
-    return client
-
-
-@pytest.fixture
 def upload(editor_client, unit_ids, media_directory):
     async def upload_file(unit, kind, content, edition="standard"):
         url = f"/admin/units/{unit_ids[unit]}/files/{kind}?edition={edition}"

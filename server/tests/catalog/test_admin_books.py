@@ -28,9 +28,8 @@ async def test_new_book_is_public_once_it_has_a_leaf(editor_client, new_book):
 
 
 async def test_duplicate_key_is_rejected(editor_client, new_book):
-    assert (await editor_client.post("/admin/books", json=NEW_BOOK)).json()[
-        "code"
-    ] == "duplicate_key"
+    response = await editor_client.post("/admin/books", json=NEW_BOOK)
+    assert response.json()["code"] == "duplicate_key"
 
 
 async def test_patch_accepts_the_item_that_get_returned(editor_client, book):
@@ -43,9 +42,8 @@ async def test_patch_accepts_the_item_that_get_returned(editor_client, book):
 
 @pytest.mark.parametrize("title", [None, "", " ", "x" * 101, "a\0b"])
 async def test_invalid_title_is_rejected(editor_client, book, title):
-    assert (
-        await editor_client.patch(f"/admin/books/{book.id}", json={"title_he": title})
-    ).status_code == 422
+    response = await editor_client.patch(f"/admin/books/{book.id}", json={"title_he": title})
+    assert response.status_code == 422
 
 
 async def test_edition_without_lessons_can_be_removed(editor_client, book):

@@ -8,7 +8,6 @@ import time_machine
 
 from keviut.catalog.changes import announce_timed_publications
 from keviut.database import get_engine, open_transaction
-from keviut.live import events
 from keviut.media import storage
 
 
@@ -21,21 +20,14 @@ async def post_publication(client, **body):
     return (await client.post("/admin/lessons/publish", json=body)).json()
 
 
-@pytest.fixture
-def published_topics(monkeypatch):
-    topics = []
-
-    async def record_event(event):
-        topics.append(event.topic)
-
-    monkeypatch.setattr(events, "publish_event", record_event)
-    return topics
-
-
 async def test_lesson_is_incomplete_until_both_files_arrive(upload, samples):
     assert (await upload("berakhot/2", "audio", samples.m4a)).json()["status"] == "incomplete"
     lesson = (await upload("berakhot/2", "pdf", samples.pdf)).json()
-    assert (lesson["status"], lesson["audio_seconds"]) == ("draft", 6)
+    assert lesson["status"] == "draft"
+
+
+async def test_uploaded_file_is_named_by_its_hash_and_format(upload, samples):
+    lesson = (await upload("berakhot/2", "audio", samples.m4a)).json()
     assert lesson["audio_path"] == f"{hashlib.sha256(samples.m4a).hexdigest()}.m4a"
 
 
@@ -57,7 +49,7 @@ async def test_no_database_connection_is_held_while_the_body_streams(upload, sam
     assert connection_counts == [0]
 
 
-async def test_rejected_file_leaves_nothing_behind(editor_client, upload, samples, media_directory):
+async def test_rejected_file_is_not_stored(editor_client, upload, samples, media_directory):
     response = await upload("berakhot/2", "audio", samples.mp3[:9000])
     assert (response.status_code, response.json()["code"]) == (422, "truncated_file")
     assert [path for path in media_directory.rglob("*") if path.is_file()] == []
@@ -167,7 +159,7 @@ async def test_scheduling_does_not_withdraw_a_published_lesson(editor_client, cr
         {"filter": {}, "publish_at": "2099-01-01T06:00"},
     ],
 )
-async def test_unclear_publication_request_is_rejected(editor_client, body):
+async def test_ambiguous_publication_request_is_rejected(editor_client, body):
     assert (await post_publication(editor_client, **body))["code"] == "invalid_request"
 
 

@@ -4,9 +4,8 @@ import pytest
 @pytest.fixture
 async def schedule_url(editor_client, book):
     body = {"book_id": str(book.id), "name_he": "דף ביום", "start_date": "2027-01-01"}
-    return (
-        f"/admin/schedules/{(await editor_client.post('/admin/schedules', json=body)).json()['id']}"
-    )
+    schedule = (await editor_client.post("/admin/schedules", json=body)).json()
+    return f"/admin/schedules/{schedule['id']}"
 
 
 async def test_schedule_has_what_a_preview_needs(editor_client, schedule_url):

@@ -1,7 +1,6 @@
-from datetime import UTC, datetime
-from uuid import uuid4
-
 import pytest
+
+from tests.progress.records import create_completion
 
 
 async def fetch_branches(client):
@@ -28,15 +27,7 @@ def create_unit(editor_client, book, unit_ids):
 
 @pytest.fixture
 async def completed_unit(client, learner_headers, book):
-    now = datetime.now(UTC).isoformat()
-    completion = {
-        "id": str(uuid4()),
-        "unit_key": "bavli/berakhot/3",
-        "study_date": None,
-        "completed": True,
-        "completed_at": now,
-        "updated_at": now,
-    }
+    completion = create_completion(unit_key="bavli/berakhot/3")
     response = await client.put(
         "/progress", json={"completions": [completion]}, headers=learner_headers
     )

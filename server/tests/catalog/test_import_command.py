@@ -1,6 +1,4 @@
 import os
-import subprocess
-import sys
 from pathlib import Path
 
 import pytest
@@ -10,6 +8,7 @@ from keviut.admin.models import AuditEntry
 from keviut.catalog.directory_import import DirectoryImport
 from keviut.catalog.models import Lesson
 from keviut.errors import ApiError
+from tests.support import run_command
 
 
 @pytest.fixture
@@ -61,7 +60,9 @@ async def test_file_lost_from_the_media_directory_is_restored(source_directory, 
 
 
 @pytest.mark.parametrize("is_dry_run", [False, True])
-async def test_each_bad_file_is_named_and_the_rest_accepted(source_directory, samples, is_dry_run):
+async def test_each_invalid_file_is_named_and_the_rest_accepted(
+    source_directory, samples, is_dry_run
+):
     (source_directory / "3.mp3").write_bytes(samples.mp3[:9000])
     (source_directory / "3.pdf").write_text("<html>")
     (source_directory / "4.mp3").symlink_to(source_directory / "missing")
@@ -93,20 +94,9 @@ async def test_command_publishes_and_reports_the_rejected_file(
     client, source_directory, media_directory
 ):
     (source_directory / "99.pdf").write_text("")
-    executable = Path(sys.executable).with_name("keviut")
-    result = subprocess.run(
-        [
-            executable,
-            "import-lessons",
-            source_directory,
-            "--book=bavli",
-            "--edition=chavruta",
-            "--publish",
-        ],
-        env={**os.environ, "MEDIA_DIRECTORY": str(media_directory)},
-        capture_output=True,
-        text=True,
-    )
+    options = ("--book=bavli", "--edition=chavruta", "--publish")
+    environment = {**os.environ, "MEDIA_DIRECTORY": str(media_directory)}
+    result = run_command("import-lessons", source_directory, *options, environment=environment)
     [lesson] = (await client.get("/lessons?branch_key=bavli/berakhot")).json()["lessons"]
 
     assert result.returncode == 1

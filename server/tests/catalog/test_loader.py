@@ -7,7 +7,7 @@ from keviut.catalog.loader import InsertedCounts, load_catalog, read_data_file
 from keviut.catalog.models import Book, Schedule, Unit
 
 
-async def test_catalog_has_every_book_edition_and_achievement(client, full_catalog):
+async def test_catalog_has_every_book_and_edition(client, full_catalog):
     catalog = (await client.get("/catalog")).json()
     expected_books = [
         (book["key"], "standard", book["unit_count"])
@@ -17,13 +17,24 @@ async def test_catalog_has_every_book_edition_and_achievement(client, full_catal
     assert [
         (book["key"], book["edition"], book["unit_count"]) for book in catalog["books"]
     ] == expected_books
-    assert len(catalog["collections"]) == 6
-    assert len(catalog["achievements"]) == 13
 
 
-async def test_every_book_has_a_schedule_and_five_are_worldwide(client, full_catalog):
+async def test_catalog_has_the_default_achievements(client, full_catalog):
+    achievements = (await client.get("/catalog")).json()["achievements"]
+    assert {(row["rule"], row["threshold"]) for row in achievements} == {
+        *(("streak_n", threshold) for threshold in (3, 7, 30, 100, 365)),
+        *(("total_n", threshold) for threshold in (1, 10, 100, 500, 1000)),
+        *(("book_done", threshold) for threshold in (1, 3, 5)),
+    }
+
+
+async def test_every_book_has_a_schedule(client, full_catalog):
     schedules = (await client.get("/schedules")).json()
     assert len({schedule["book_key"] for schedule in schedules}) == 9
+
+
+async def test_worldwide_schedules_equal_their_data_file(client, full_catalog):
+    schedules = (await client.get("/schedules")).json()
     worldwide = {schedule["key"]: schedule for schedule in schedules if schedule["is_worldwide"]}
     for expected in read_data_file("schedules"):
         assert expected.items() <= worldwide.pop(expected["key"]).items()

@@ -89,7 +89,7 @@ def test_name_matches_its_leaf(file_name, expected_key):
         ("__MACOSX/Berakhot/12.mp3", "ignored"),
     ],
 )
-def test_doubtful_name_is_not_guessed(file_name, expected_status):
+def test_name_without_exactly_one_leaf_is_not_matched(file_name, expected_status):
     assert get_matcher("bavli").match_file(file_name).status == expected_status
 
 

@@ -3,7 +3,7 @@ from pathlib import Path
 import pytest
 
 from keviut.admin.csv_import import InvalidCsvError
-from keviut.community.class_import import read_classes
+from keviut.community.admin.class_import import read_classes
 
 CLEAN_CSV = Path(__file__).with_name("classes.csv").read_text(encoding="utf-8")
 HEADER = "title,city,lat,lng,weekday,time"
@@ -16,10 +16,10 @@ def read_row(lat="31.7", weekday="ראשון", time="07:30"):
 
 @pytest.fixture
 def import_csv(client, editor_headers):
-    async def post(text):
+    async def post_csv(text):
         return await client.post("/admin/classes/import", content=text, headers=editor_headers)
 
-    return post
+    return post_csv
 
 
 def test_spreadsheet_formatting_gives_the_same_classes():

@@ -3,77 +3,69 @@ from uuid import uuid4
 import pytest
 from pydantic import ValidationError
 
-from keviut.community.admin_schemas import GroupLinkCreate
+from keviut.community.admin.schemas import GroupLinkCreate
 from keviut.community.schemas import JoinRequestCreate
+from tests.community.bodies import CLASS_BODY, GROUP_LINK_BODY, JOIN_BODY, MEMBERSHIP_BODY
 from tests.donations.fixtures import FORM_INPUT_CASES
 
-CLASS_BODY = {
-    "title_he": "הדף היומי",
-    "city_he": "ירושלים",
-    "lat": 31.78,
-    "lng": 35.21,
-    "weekday": 0,
-    "time": "07:30",
-}
-JOIN_BODY = {"name": "ישראל ישראלי", "contact": "050-123-4567"}
 RESOURCES = [
     ("classes", CLASS_BODY, "title_he"),
-    ("memberships", {"title_he": "חבורה", "description_he": "שורה\nועוד שורה"}, "title_he"),
-    ("group-links", {"theme_he": "הלכה", "url": "https://example.org/group"}, "theme_he"),
+    ("memberships", MEMBERSHIP_BODY, "title_he"),
+    ("group-links", GROUP_LINK_BODY, "theme_he"),
 ]
 
 
 @pytest.fixture
-async def membership_url(editor):
-    membership = (await editor.post("/admin/memberships", json={"title_he": "חבורה"})).json()
+async def membership_url(editor_client):
+    membership = (await editor_client.post("/admin/memberships", json={"title_he": "חבורה"})).json()
     return f"/memberships/{membership['id']}"
 
 
-async def list_join_requests(editor, **params):
-    return (await editor.get("/admin/join-requests", params=params)).json()["items"]
+async def list_join_requests(editor_client, **params):
+    return (await editor_client.get("/admin/join-requests", params=params)).json()["items"]
 
 
 @pytest.mark.parametrize(("resource", "body", "label_field"), RESOURCES)
 class TestResource:
-    async def test_created_item_is_public(self, editor, resource, body, label_field):
-        item = (await editor.post(f"/admin/{resource}", json=body)).json()
+    async def test_created_item_is_public(self, editor_client, resource, body, label_field):
+        item = (await editor_client.post(f"/admin/{resource}", json=body)).json()
         assert item.items() >= body.items()
-        del editor.headers["Authorization"]
-        assert (await editor.get(f"/{resource}")).json() == [item]
+        del editor_client.headers["Authorization"]
+        assert (await editor_client.get(f"/{resource}")).json() == [item]
 
-    async def test_update_changes_only_its_field(self, editor, resource, body, label_field):
-        item = (await editor.post(f"/admin/{resource}", json=body)).json()
+    async def test_update_changes_only_its_field(self, editor_client, resource, body, label_field):
+        item = (await editor_client.post(f"/admin/{resource}", json=body)).json()
         url = f"/admin/{resource}/{item['id']}"
-        await editor.patch(url, json={label_field: "שם חדש"})
-        assert (await editor.get(url)).json() == item | {label_field: "שם חדש"}
+        await editor_client.patch(url, json={label_field: "שם חדש"})
+        assert (await editor_client.get(url)).json() == item | {label_field: "שם חדש"}
 
-    async def test_search_finds_the_item(self, editor, resource, body, label_field):
-        await editor.post(f"/admin/{resource}", json=body)
-        item = (await editor.post(f"/admin/{resource}", json=body | {label_field: "אחר"})).json()
-        page = (await editor.get(f"/admin/{resource}", params={"q": "אחר"})).json()
+    async def test_search_finds_the_item(self, editor_client, resource, body, label_field):
+        await editor_client.post(f"/admin/{resource}", json=body)
+        item = (
+            await editor_client.post(f"/admin/{resource}", json=body | {label_field: "אחר"})
+        ).json()
+        page = (await editor_client.get(f"/admin/{resource}", params={"q": "אחר"})).json()
         assert page == {"items": [item], "total": 1}
 
-    async def test_deleted_item_is_not_public(self, editor, resource, body, label_field):
-        item = (await editor.post(f"/admin/{resource}", json=body)).json()
-        await editor.delete(f"/admin/{resource}/{item['id']}")
-        assert (await editor.get(f"/{resource}")).json() == []
+    async def test_deleted_item_is_not_public(self, editor_client, resource, body, label_field):
+        item = (await editor_client.post(f"/admin/{resource}", json=body)).json()
+        await editor_client.delete(f"/admin/{resource}/{item['id']}")
+        assert (await editor_client.get(f"/{resource}")).json() == []
 
     async def test_each_change_is_audited_and_announced(
-        self, editor, published_topics, resource, body, label_field
+        self, editor_client, published_topics, resource, body, label_field
     ):
-        item = (await editor.post(f"/admin/{resource}", json=body)).json()
-        await editor.patch(f"/admin/{resource}/{item['id']}", json={label_field: "שם חדש"})
-        await editor.delete(f"/admin/{resource}/{item['id']}")
-        entries = (await editor.get("/admin/audit-entries")).json()["items"]
-        assert {(entry["resource"], entry["action"]) for entry in entries} == {
-            (resource, action) for action in ("create", "update", "delete")
-        }
+        item = (await editor_client.post(f"/admin/{resource}", json=body)).json()
+        await editor_client.patch(f"/admin/{resource}/{item['id']}", json={label_field: "שם חדש"})
+        await editor_client.delete(f"/admin/{resource}/{item['id']}")
+        page = (await editor_client.get(f"/admin/audit-entries?resource={resource}")).json()
+        assert [entry["action"] for entry in page["items"]] == ["create", "update", "delete"]
         assert published_topics == ["community"] * 3
 
 
-async def test_duplicate_class_is_a_conflict(editor):
-    await editor.post("/admin/classes", json=CLASS_BODY)
-    response = await editor.post("/admin/classes", json=CLASS_BODY | {"time": "7:30"})
+async def test_duplicate_class_is_a_conflict(editor_client):
+    await editor_client.post("/admin/classes", json=CLASS_BODY)
+    response = await editor_client.post("/admin/classes", json=CLASS_BODY | {"time": "7:30"})
     assert (response.status_code, response.json()["code"]) == (409, "duplicate_class")
 
 
@@ -99,50 +91,54 @@ def test_invalid_contact_is_rejected(contact):
         JoinRequestCreate(name="שם", contact=contact)
 
 
-async def test_editors_receive_a_join_request(editor, membership_url):
-    assert (await editor.post(f"{membership_url}/join-requests", json=JOIN_BODY)).status_code == 204
-    [request] = await list_join_requests(editor, is_handled=False)
+async def test_editors_receive_a_join_request(editor_client, membership_url):
+    assert (
+        await editor_client.post(f"{membership_url}/join-requests", json=JOIN_BODY)
+    ).status_code == 204
+    [request] = await list_join_requests(editor_client, is_handled=False)
     assert (request["membership_title_he"], request["contact"]) == ("חבורה", "0501234567")
 
 
-async def test_repeated_join_request_creates_one_row(editor, membership_url):
+async def test_repeated_join_request_creates_one_row(editor_client, membership_url):
     for contact in ("050-123-4567", "0501234567"):
-        await editor.post(f"{membership_url}/join-requests", json=JOIN_BODY | {"contact": contact})
-    assert len(await list_join_requests(editor)) == 1
+        await editor_client.post(
+            f"{membership_url}/join-requests", json=JOIN_BODY | {"contact": contact}
+        )
+    assert len(await list_join_requests(editor_client)) == 1
 
 
-async def test_handled_join_request_is_filtered_out(editor, membership_url):
-    await editor.post(f"{membership_url}/join-requests", json=JOIN_BODY)
-    [request] = await list_join_requests(editor)
-    response = await editor.patch(
+async def test_handled_join_request_is_filtered_out(editor_client, membership_url):
+    await editor_client.post(f"{membership_url}/join-requests", json=JOIN_BODY)
+    [request] = await list_join_requests(editor_client)
+    response = await editor_client.patch(
         f"/admin/join-requests/{request['id']}", json={"is_handled": True}
     )
     assert response.json() == request | {"is_handled": True}
-    assert await list_join_requests(editor, is_handled=False) == []
+    assert await list_join_requests(editor_client, is_handled=False) == []
 
 
-async def test_deleted_join_request_leaves_no_personal_data(editor, membership_url):
-    await editor.post(f"{membership_url}/join-requests", json=JOIN_BODY)
-    [request] = await list_join_requests(editor)
-    await editor.delete(f"/admin/join-requests/{request['id']}")
-    assert await list_join_requests(editor) == []
-    assert JOIN_BODY["name"] not in (await editor.get("/admin/audit-entries")).text
+async def test_deleted_join_request_leaves_no_personal_data(editor_client, membership_url):
+    await editor_client.post(f"{membership_url}/join-requests", json=JOIN_BODY)
+    [request] = await list_join_requests(editor_client)
+    await editor_client.delete(f"/admin/join-requests/{request['id']}")
+    assert await list_join_requests(editor_client) == []
+    assert JOIN_BODY["name"] not in (await editor_client.get("/admin/audit-entries")).text
 
 
-async def test_deleting_a_membership_deletes_its_requests(editor, membership_url):
-    await editor.post(f"{membership_url}/join-requests", json=JOIN_BODY)
-    await editor.delete(f"/admin{membership_url}")
-    assert await list_join_requests(editor) == []
+async def test_deleting_a_membership_deletes_its_requests(editor_client, membership_url):
+    await editor_client.post(f"{membership_url}/join-requests", json=JOIN_BODY)
+    await editor_client.delete(f"/admin{membership_url}")
+    assert await list_join_requests(editor_client) == []
 
 
-async def test_closed_membership_is_not_listed(editor, membership_url):
-    await editor.patch(f"/admin{membership_url}", json={"open": False})
-    assert (await editor.get("/memberships")).json() == []
+async def test_closed_membership_is_not_listed(editor_client, membership_url):
+    await editor_client.patch(f"/admin{membership_url}", json={"open": False})
+    assert (await editor_client.get("/memberships")).json() == []
 
 
-async def test_closed_membership_rejects_join_requests(editor, membership_url):
-    await editor.patch(f"/admin{membership_url}", json={"open": False})
-    response = await editor.post(f"{membership_url}/join-requests", json=JOIN_BODY)
+async def test_closed_membership_rejects_join_requests(editor_client, membership_url):
+    await editor_client.patch(f"/admin{membership_url}", json={"open": False})
+    response = await editor_client.post(f"{membership_url}/join-requests", json=JOIN_BODY)
     assert (response.status_code, response.json()["code"]) == (409, "membership_closed")
 
 

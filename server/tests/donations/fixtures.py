@@ -1,20 +1,16 @@
-import asyncio
 import json
-import socket
-from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import httpx
 import pytest
-import uvicorn
 
 from dev.backend import clearing_service
 from dev.backend.environment import REPOSITORY_ROOT
 from keviut.database import open_transaction
 from keviut.donations.models import Dedication
-from keviut.live import events
 from keviut.settings import get_settings
+from tests.support import serve_over_http
 
 FORM_INPUT_CASES = json.loads((REPOSITORY_ROOT / "test/fixtures/form-input.json").read_bytes())
 ID_NUMBER = "123456782"
@@ -30,22 +26,6 @@ def build_donation_body(**overrides):
         "receipt_email": "donor@example.org",
         "id_number": ID_NUMBER,
     } | overrides
-
-
-@asynccontextmanager
-async def serve_over_http(application):
-    """Serves `application` on a free loopback port, and yields its URL."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        config = uvicorn.Config(
-            application, lifespan="off", log_config=None, timeout_graceful_shutdown=1
-        )
-        server = uvicorn.Server(config)
-        task = asyncio.create_task(server.serve([listener]))
-        try:
-            yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        finally:
-            server.should_exit = True
-            await task
 
 
 class DonorClient:
@@ -107,20 +87,3 @@ async def donor(app, database, clearing, override_settings):
     async with serve_over_http(app) as url, httpx.AsyncClient(base_url=url, timeout=30) as http:
         override_settings(public_url=url)
         yield DonorClient(http)
-
-
-@pytest.fixture
-def editor(client, editor_headers):
-    client.headers.update(editor_headers)
-    return client
-
-
-@pytest.fixture
-def published_topics(monkeypatch):
-    topics = []
-
-    async def record_event(event):
-        topics.append(event.topic)
-
-    monkeypatch.setattr(events, "publish_event", record_event)
-    return topics

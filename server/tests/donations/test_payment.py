@@ -169,5 +169,23 @@ async def test_polling_is_rate_limited(donor):
     assert [response.status_code for response in responses] == [200] * 60 + [429]
 
 
+async def test_repeated_webhooks_cause_a_bounded_number_of_provider_calls(
+    donor, clearing, monkeypatch
+):
+    monkeypatch.setattr("keviut.donations.router.RECONCILIATION_RATE_LIMIT", "2/hour")
+    donation = await donor.create_donation()
+    clearing.api_call_count = 0
+    responses = [await donor.send_webhook(donation) for _ in range(3)]
+    assert [response.status_code for response in responses] == [200, 200, 429]
+    assert clearing.api_call_count == 2
+
+
+async def test_webhook_confirms_a_payment_while_redis_is_down(donor, request):
+    donation = await donor.create_donation()
+    request.getfixturevalue("redis_outage")
+    await donor.submit_page(donation, "pay")
+    assert (await read_stored_donation(donation)).status == "paid"
+
+
 async def test_unknown_donation_is_not_found(client):
     assert (await client.get(f"/donations/{uuid4()}")).status_code == 404

@@ -2,8 +2,6 @@ import logging
 
 import pytest
 from sqlalchemy import text
-from structlog.processors import format_exc_info
-from structlog.testing import capture_logs
 
 from dev.backend.clearing_service import CARD_FIELDS
 from keviut.database import Base
@@ -17,12 +15,6 @@ CARD_VALUES = [value for value in CARD_FIELDS.values() if isinstance(value, str)
 def find_sensitive_values(content):
     api_name = get_settings().clearing_api_name.get_secret_value()
     return [value for value in (ID_NUMBER, api_name, *CARD_VALUES) if value in content]
-
-
-@pytest.fixture
-def log_events():
-    with capture_logs([format_exc_info]) as events:
-        yield events
 
 
 @pytest.fixture

@@ -28,11 +28,24 @@ async def test_failed_donation_is_reconciled_every_15_minutes(donor, clearing):
     assert (await read_stored_donation(donation)).status == "paid"
 
 
-async def test_reconciliation_ends_after_48_hours(donor, clearing):
+async def test_reconciliation_ends_with_one_attempt_after_48_hours(donor, clearing):
     await set_donation_age(await donor.create_donation(), hours=48)
     call_count = clearing.api_call_count
+    for hour_count in range(3):
+        with time_machine.travel(datetime.now(UTC) + timedelta(hours=hour_count)):
+            await reconcile_due_donations()
+    assert clearing.api_call_count == call_count + 1
+
+
+async def test_payment_during_a_worker_outage_of_days_ends_paid(donor, clearing):
+    clearing.is_webhook_enabled = False
+    donation = await donor.create_donation()
     await reconcile_due_donations()
-    assert clearing.api_call_count == call_count
+    await donor.submit_page(donation, "pay")
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=3)):
+        await reconcile_due_donations()
+    assert (await read_stored_donation(donation)).status == "paid"
 
 
 async def test_provider_error_for_one_donation_does_not_stop_the_job(donor, clearing):

@@ -2,11 +2,9 @@
 
 import asyncio
 import json
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from redis import RedisError
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
@@ -18,6 +16,7 @@ from keviut.live.events import Event, get_channel_name, publish_event
 from keviut.live.hub import Hub, Subscriber
 from keviut.redis_client import get_redis
 from tests.progress.records import create_completion
+from tests.support import serve_over_http
 
 TIMEOUT_SECONDS = 20
 
@@ -36,15 +35,11 @@ async def receive_topic(websocket):
 @pytest.fixture
 async def open_socket(app, database):
     second_app = create_api()
-    config = uvicorn.Config(second_app, lifespan="off", log_config=None)
-    server = uvicorn.Server(config)
     second_app.state.live_hub = Hub()
     relay = asyncio.create_task(second_app.state.live_hub.relay_events())
 
-    async with AsyncExitStack() as stack:
-        listener = stack.enter_context(socket.create_server(("127.0.0.1", 0)))
-        url = f"ws://127.0.0.1:{listener.getsockname()[1]}/live"
-        serving = asyncio.create_task(server.serve([listener]))
+    async with serve_over_http(second_app) as base_url, AsyncExitStack() as stack:
+        url = f"{base_url.replace('http', 'ws')}/live"
         await wait_for_subscriber_count(2)
 
         async def open_connection(headers=None):
@@ -56,8 +51,6 @@ async def open_socket(app, database):
             return websocket
 
         yield open_connection
-        server.should_exit = True
-        await serving
     relay.cancel()
     await asyncio.wait([relay])
 
@@ -109,6 +102,15 @@ async def test_invalid_message_closes_the_socket(open_socket, message):
         await receive_topic(websocket)
 
 
+async def test_event_with_an_unknown_topic_does_not_stop_the_relay(open_socket):
+    websocket = await open_socket()
+
+    await get_redis().publish(get_channel_name(), json.dumps({"topic": "unknown"}))
+    await publish_event(Event(topic="catalog"))
+
+    assert await receive_topic(websocket) == "catalog"
+
+
 async def test_repeated_events_coalesce():
     hub, subscriber = Hub(), Subscriber()
 
@@ -116,7 +118,7 @@ async def test_repeated_events_coalesce():
         for topic in ("catalog", "catalog", "community"):
             hub.dispatch_event(Event(topic=topic))
 
-    assert await subscriber.take_topics() == {"catalog", "community"}
+    assert await subscriber.dequeue_topics() == {"catalog", "community"}
 
 
 async def test_relay_subscribes_again_after_a_redis_failure(app, monkeypatch):

@@ -3,7 +3,9 @@ import json
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy import update
 
+from keviut.accounts.models import Account
 from tests.progress.records import EARLY, LATE, create_batch, create_completion
 
 
@@ -156,6 +158,18 @@ async def test_cursor_from_before_a_restore_starts_again(push, pull):
     page = await pull(cursor=10**30)
 
     assert (page["completions"], page["cursor"]) == ([completion], 1)
+
+
+async def test_old_cursor_misses_no_write_after_the_restore_procedure(push, pull, session):
+    cursor_before_restore = 2
+    await session.execute(
+        update(Account).values(progress_revision=Account.progress_revision + 10**9)
+    )
+    await session.commit()
+    completions = [create_completion() for _ in range(3)]
+    await push(*completions)
+
+    assert (await pull(cursor=cursor_before_restore))["completions"] == completions
 
 
 async def test_account_cannot_read_or_write_anothers_records(client, push, pull, create_headers):

@@ -4,24 +4,16 @@ from uuid import uuid4
 from fastapi import APIRouter, Path, Query
 from pydantic import AliasPath, BaseModel, Field
 from sqlalchemy import select, tuple_
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.admin.audit import Audit
-from keviut.admin.listing import (
-    OMITTED,
-    ListQuery,
-    Page,
-    PatchModel,
-    apply_changes,
-    fetch_page,
-    get_or_raise,
-)
+from keviut.admin.editing import OMITTED, PatchModel, apply_changes, flush_or_raise_conflict
+from keviut.admin.listing import ListQuery, Page, fetch_page
 from keviut.catalog.changes import lock_catalog, record_public_change
 from keviut.catalog.models import Achievement, AchievementRule
 from keviut.catalog.schemas import PublicAchievement
 from keviut.database import DatabaseSession
-from keviut.errors import ApiError
+from keviut.lookups import get_or_raise
 from keviut.text_input import SINGLE_LINE
 
 router = APIRouter(prefix="/achievements")
@@ -50,10 +42,7 @@ class AchievementPatch(PatchModel):
 async def save_achievement(session: AsyncSession, achievement: Achievement) -> None:
     message = f"An achievement has rule {achievement.rule} and threshold {achievement.threshold}"
     session.add(achievement)
-    try:
-        await session.flush()
-    except IntegrityError:
-        raise ApiError(409, "duplicate_achievement", message) from None
+    await flush_or_raise_conflict(session, "duplicate_achievement", message)
     await record_public_change(session)
 
 

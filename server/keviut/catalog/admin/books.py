@@ -10,8 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from keviut.admin.audit import Audit
-from keviut.admin.listing import OMITTED, ListQuery, Page, PatchModel, apply_changes, fetch_page
-from keviut.catalog.admin.fields import Description, LeafWord, Title
+from keviut.admin.editing import OMITTED, PatchModel, apply_changes
+from keviut.admin.listing import ListQuery, Page, fetch_page
+from keviut.catalog.admin.fields import Description, LeafWord
 from keviut.catalog.admin.guards import check_units_are_deletable
 from keviut.catalog.changes import lock_catalog, record_public_change
 from keviut.catalog.models import (
@@ -25,9 +26,11 @@ from keviut.catalog.models import (
     create_version,
 )
 from keviut.catalog.publishing import build_status_expression
-from keviut.catalog.schemas import RowModel
 from keviut.database import DatabaseSession
-from keviut.errors import ApiError, NotFoundError
+from keviut.errors import ApiError
+from keviut.lookups import fetch_or_raise
+from keviut.schemas import RowModel
+from keviut.text_input import Title
 
 router = APIRouter(prefix="/books")
 
@@ -79,10 +82,7 @@ def select_books() -> Select[Book]:
 
 
 async def fetch_book_by_id(session: AsyncSession, book_id: UUID) -> Book:
-    book = await session.scalar(select_books().where(Book.id == book_id))
-    if book is None:
-        raise NotFoundError("Book", book_id)
-    return book
+    return await fetch_or_raise(session, select_books().where(Book.id == book_id), book_id)
 
 
 async def fetch_collection(session: AsyncSession, kind: CollectionKind) -> Collection:

@@ -22,9 +22,10 @@ from keviut.catalog.admin.units import UNIT_SEARCH_COLUMNS
 from keviut.catalog.changes import lock_catalog, record_lesson_change
 from keviut.catalog.models import Book, Edition, Lesson, LessonStatus, Unit
 from keviut.catalog.publishing import PublicationResult, build_status_expression
-from keviut.catalog.schemas import RowModel
 from keviut.database import DatabaseSession, equals_any
-from keviut.errors import ApiError, NotFoundError
+from keviut.errors import ApiError
+from keviut.lookups import fetch_or_raise
+from keviut.schemas import RowModel
 
 MAX_SELECTED_LESSON_COUNT = 20_000
 LATEST_PUBLICATION_TIME = datetime(2100, 1, 1, tzinfo=UTC)
@@ -118,10 +119,7 @@ def select_lessons() -> Select[Lesson]:
 
 
 async def fetch_lesson(session: AsyncSession, lesson_id: UUID) -> Lesson:
-    lesson = await session.scalar(select_lessons().where(Lesson.id == lesson_id))
-    if lesson is None:
-        raise NotFoundError("Lesson", lesson_id)
-    return lesson
+    return await fetch_or_raise(session, select_lessons().where(Lesson.id == lesson_id), lesson_id)
 
 
 @router.get("")

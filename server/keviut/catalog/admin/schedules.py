@@ -9,22 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from keviut.admin.audit import Audit
-from keviut.admin.listing import (
-    OMITTED,
-    ListQuery,
-    Page,
-    PatchModel,
-    apply_changes,
-    fetch_page,
-    get_or_raise,
-)
-from keviut.catalog.admin.fields import Description, Title
+from keviut.admin.editing import OMITTED, PatchModel, apply_changes
+from keviut.admin.listing import ListQuery, Page, fetch_page
+from keviut.catalog.admin.fields import Description, Seq
 from keviut.catalog.admin.guards import check_schedule_range
 from keviut.catalog.changes import lock_catalog, record_public_change
 from keviut.catalog.models import Book, Schedule
 from keviut.catalog.schemas import PublicSchedule
 from keviut.database import DatabaseSession
-from keviut.errors import NotFoundError
+from keviut.lookups import fetch_or_raise, get_or_raise
+from keviut.text_input import Title
 
 MAX_UNITS_PER_DAY = 100
 MAX_EXCEPTION_COUNT = 1000
@@ -39,9 +33,7 @@ SkipDates = Annotated[
     AfterValidator(lambda dates: sorted(set(dates))),
 ]
 SeqText = Annotated[str, Field(pattern=r"^(0|[1-9][0-9]{0,5})$")]
-Seqs = Annotated[
-    list[Annotated[int, Field(ge=0)]], Field(min_length=1, max_length=MAX_UNITS_PER_DAY)
-]
+Seqs = Annotated[list[Seq], Field(min_length=1, max_length=MAX_UNITS_PER_DAY)]
 SeqOverrides = Annotated[dict[SeqText, Seqs], Field(max_length=MAX_EXCEPTION_COUNT)]
 
 
@@ -83,10 +75,9 @@ def select_schedules() -> Select[Schedule]:
 
 
 async def fetch_schedule(session: AsyncSession, schedule_id: UUID) -> Schedule:
-    schedule = await session.scalar(select_schedules().where(Schedule.id == schedule_id))
-    if schedule is None:
-        raise NotFoundError("Schedule", schedule_id)
-    return schedule
+    return await fetch_or_raise(
+        session, select_schedules().where(Schedule.id == schedule_id), schedule_id
+    )
 
 
 @router.get("")

@@ -8,15 +8,14 @@ from pydantic import BaseModel
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keviut.admin.listing import get_or_raise
 from keviut.catalog.admin.guards import check_schedule_range, check_units_are_deletable
 from keviut.catalog.changes import lock_catalog, record_public_change
 from keviut.catalog.models import Book, Schedule, Unit
-from keviut.catalog.schemas import RowModel
-from keviut.catalog.tree import MAX_KEY_LENGTH, Node, load_tree, save_tree
+from keviut.catalog.tree import MAX_KEY_LENGTH, MAX_UNIT_COUNT, Node, load_tree, save_tree
 from keviut.errors import ApiError, NotFoundError
+from keviut.lookups import get_or_raise
+from keviut.schemas import RowModel
 
-MAX_UNIT_COUNT = 20_000
 MAX_DEPTH = 6
 
 

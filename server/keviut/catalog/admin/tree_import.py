@@ -8,16 +8,18 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel, BeforeValidator
 
 from keviut.admin.csv_import import CsvProblem, InvalidCsvError, read_csv
-from keviut.catalog.admin.fields import EnglishTitle, LeafNumber, LeafWord, Title
-from keviut.catalog.admin.tree_edit import MAX_UNIT_COUNT, is_too_deep
+from keviut.catalog.admin.fields import EnglishTitle, LeafNumber, LeafWord
+from keviut.catalog.admin.tree_edit import is_too_deep
 from keviut.catalog.hebrew import parse_number, split_words
 from keviut.catalog.tree import (
+    MAX_UNIT_COUNT,
     Node,
     create_named_key,
     create_numbered_leaf,
     find_number_index,
     list_covered_numbers,
 )
+from keviut.text_input import Title
 
 HEADERS_BY_FIELD = {
     "label_he": ["שם", "label", "name"],

@@ -9,30 +9,24 @@ from sqlalchemy import SQLColumnExpression, func, select
 
 from keviut.admin.audit import Audit
 from keviut.admin.csv_import import CSV_REQUEST_BODY, CsvBody
-from keviut.admin.listing import (
-    OMITTED,
-    ListQuery,
-    Page,
-    PatchModel,
-    apply_changes,
-    fetch_page,
-    get_or_raise,
-)
-from keviut.catalog.admin.fields import EnglishTitle, LeafNumber, Title
+from keviut.admin.editing import OMITTED, PatchModel, apply_changes
+from keviut.admin.listing import ListQuery, Page, fetch_page
+from keviut.catalog.admin.fields import EnglishTitle, LeafNumber, Seq
 from keviut.catalog.admin.tree_edit import TreeChange, TreeEdit, is_too_deep
 from keviut.catalog.admin.tree_import import import_units
 from keviut.catalog.models import Book, Lesson, Unit
-from keviut.catalog.schemas import RowModel
 from keviut.catalog.tree import Node, create_named_key, find_number_index, list_covered_numbers
 from keviut.database import DatabaseSession
 from keviut.errors import ApiError
+from keviut.lookups import get_or_raise
+from keviut.schemas import RowModel
+from keviut.text_input import Title
 
 MAX_SEQ_FILTER_COUNT = 500
-# The path as stored, without quotes, and with a keyboard's quotes.
+# The path as stored and without quotes, so that יב finds י״ב.
 UNIT_SEARCH_COLUMNS: list[SQLColumnExpression[Any]] = [
     Unit.path_he,
     func.translate(Unit.path_he, "׳״", ""),
-    func.translate(Unit.path_he, "׳״", "'\""),
     Unit.key,
 ]
 
@@ -206,7 +200,7 @@ async def import_book_units(
 async def list_book_leaves(
     book_id: UUID,
     session: DatabaseSession,
-    seq: Annotated[list[int] | None, Query(max_length=MAX_SEQ_FILTER_COUNT)] = None,
+    seq: Annotated[list[Seq] | None, Query(max_length=MAX_SEQ_FILTER_COUNT)] = None,
 ) -> list[LeafItem]:
     """The book's leaves in seq order, or only those with the given seqs."""
     await get_or_raise(session, Book, book_id)

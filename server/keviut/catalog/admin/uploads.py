@@ -12,7 +12,6 @@ from fastapi import APIRouter, Request
 from pydantic import BaseModel, Field
 
 from keviut.admin.audit import Audit, AuditLog
-from keviut.admin.listing import get_or_raise
 from keviut.catalog.admin.lessons import LessonItem, fetch_lesson
 from keviut.catalog.lesson_files import (
     StoredFile,
@@ -23,12 +22,13 @@ from keviut.catalog.lesson_files import (
 )
 from keviut.catalog.matching import FileMatch, MatchStatus, match_files
 from keviut.catalog.models import Book, Edition
-from keviut.catalog.schemas import RowModel
 from keviut.catalog.tree import load_tree
 from keviut.database import DatabaseSession, open_transaction
 from keviut.errors import ApiError
+from keviut.lookups import get_or_raise
 from keviut.media.files import MAX_BYTES_BY_KIND, InvalidMediaError, MediaKind, get_path_hash
 from keviut.media.storage import store_stream
+from keviut.schemas import RowModel
 
 MAX_FILE_NAME_COUNT = 20_000
 MAX_FILE_NAME_LENGTH = 500

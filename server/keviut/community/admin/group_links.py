@@ -5,12 +5,14 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from keviut.admin.audit import Audit
-from keviut.admin.listing import ListQuery, Page, apply_changes, fetch_page, get_or_raise
-from keviut.community.admin_schemas import GroupLinkCreate, GroupLinkPatch
-from keviut.community.changes import record_change
+from keviut.admin.editing import apply_changes
+from keviut.admin.listing import ListQuery, Page, fetch_page
+from keviut.community.admin.changes import record_change
+from keviut.community.admin.schemas import GroupLinkCreate, GroupLinkPatch
 from keviut.community.models import GroupLink
 from keviut.community.schemas import GroupLinkItem
 from keviut.database import DatabaseSession
+from keviut.lookups import get_or_raise
 
 router = APIRouter(prefix="/group-links")
 

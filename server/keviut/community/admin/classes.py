@@ -4,29 +4,26 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.admin.audit import Audit
 from keviut.admin.csv_import import CSV_REQUEST_BODY, CsvBody
-from keviut.admin.listing import Page, apply_changes, fetch_page, get_or_raise
-from keviut.community.admin_schemas import ClassCreate, ClassImportResult, ClassPatch, ClassQuery
-from keviut.community.changes import record_change
-from keviut.community.class_import import merge_classes, read_classes
+from keviut.admin.editing import apply_changes, flush_or_raise_conflict
+from keviut.admin.listing import Page, fetch_page
+from keviut.community.admin.changes import record_change
+from keviut.community.admin.class_import import merge_classes, read_classes
+from keviut.community.admin.schemas import ClassCreate, ClassImportResult, ClassPatch, ClassQuery
 from keviut.community.models import CLASS_KEY_FIELDS, CommunityClass
 from keviut.community.schemas import ClassItem
 from keviut.database import DatabaseSession
-from keviut.errors import ApiError
+from keviut.lookups import get_or_raise
 
 router = APIRouter(prefix="/classes")
 
 
 async def flush_classes(session: AsyncSession) -> None:
-    try:
-        await session.flush()
-    except IntegrityError:
-        message = f"Another class has the same {', '.join(CLASS_KEY_FIELDS)}"
-        raise ApiError(409, "duplicate_class", message) from None
+    message = f"Another class has the same {', '.join(CLASS_KEY_FIELDS)}"
+    await flush_or_raise_conflict(session, "duplicate_class", message)
 
 
 @router.get("")

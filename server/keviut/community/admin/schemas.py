@@ -3,20 +3,21 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
-from keviut.admin.listing import OMITTED, ListQuery, PatchModel
+from keviut.admin.editing import OMITTED, PatchModel
+from keviut.admin.listing import ListQuery
 from keviut.community.schemas import (
     City,
     ClassTime,
     ContactNote,
     Description,
     HttpsUrl,
-    Item,
     Latitude,
     Longitude,
-    Title,
     Venue,
     Weekday,
 )
+from keviut.schemas import RowModel
+from keviut.text_input import Title
 
 
 class ClassQuery(ListQuery):
@@ -72,7 +73,8 @@ class JoinRequestQuery(ListQuery):
     is_handled: bool | None = None
 
 
-class JoinRequestItem(Item):
+class JoinRequestItem(RowModel):
+    id: UUID
     membership_id: UUID
     membership_title_he: str
     name: str

@@ -7,8 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.admin.csv_import import CsvProblem, InvalidCsvError, read_csv
-from keviut.admin.listing import apply_changes
-from keviut.community.admin_schemas import ClassCreate, ClassImportResult
+from keviut.admin.editing import apply_changes
+from keviut.community.admin.schemas import ClassCreate, ClassImportResult
 from keviut.community.models import CLASS_KEY_FIELDS, CommunityClass
 
 HEADERS_BY_FIELD = {

@@ -1,0 +1,1 @@
+"""The /admin endpoints for classes, memberships, join requests and group links."""
