@@ -1,3 +1,4 @@
+/* global Response -- installed by React Native */
 import {REQUEST_TIMEOUT_MS} from '../data/api/client';
 
 // The client's own timer reports a timeout first, except where timers do not run.

@@ -45,7 +45,7 @@ async function buildBundle(platform, outputDirectory) {
       '--entry-file=index.js',
       `--platform=${platform}`,
       '--dev=false',
-      '--minify=false',
+      '--minify=true',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
       `--assets-dest=${path.join(outputDirectory, platform)}`,

@@ -11,10 +11,6 @@ class FakeXMLHttpRequest {
   open = jest.fn();
   send = jest.fn();
 
-  constructor() {
-    xhr = this;
-  }
-
   setRequestHeader(name, value) {
     this.headers[name] = value;
   }
@@ -36,7 +32,8 @@ beforeEach(() => {
   // The classes that React Native installs, in place of Node's.
   const {Headers, Request, Response} = fetchPolyfill;
   Object.assign(global, {Headers, Request, Response});
-  global.XMLHttpRequest = FakeXMLHttpRequest;
+  xhr = new FakeXMLHttpRequest();
+  global.XMLHttpRequest = jest.fn(() => xhr);
 });
 
 test('the method, address, token and JSON body reach XMLHttpRequest', async () => {

@@ -4,7 +4,7 @@ import {
   findDevelopmentFiles,
   findPackageDirectories,
 } from '../../dev/release/bundleContents';
-import {getProjectPath} from './projectFiles';
+import {getProjectPath, readProjectFile} from './projectFiles';
 
 // Babel reads the real environment, which Jest's sandbox cannot change.
 function compileReleaseConfig(apiUrl) {
@@ -62,4 +62,11 @@ test('scoped and nested packages are each found once', () => {
     'node_modules/@a/b',
     'node_modules/c/node_modules/d',
   ]);
+});
+
+test.each([
+  ['android/app/build.gradle', 'extraPackagerArgs = ["--minify", "true"]'],
+  ['ios/.xcode.env', 'EXTRA_PACKAGER_ARGS="--minify true"'],
+])('%s minifies the bundle, like the measured build', (file, setting) => {
+  expect(readProjectFile(file)).toContain(setting);
 });
