@@ -1,10 +1,13 @@
 import {getExponentialDelayMs} from './backoff';
 
+import {getBookKey, getParentKey} from './units';
+
 /**
  * @typedef {object} MediaFile
  * @property {'audio' | 'pdf'} kind
  * @property {string} path `<sha256>.<extension>`: the media path and the local file name.
  * @property {number} byteCount
+ * @property {number} [durationSeconds] Audio only.
  *
  * @typedef {object} DownloadItem
  * @property {string} id The lesson's id, or a provisional one while `files` is empty.
@@ -31,9 +34,53 @@ const FILES_PER_LESSON = 2;
 /** @returns {MediaFile[]} */
 export function getLessonFiles(lesson) {
   return [
-    {kind: 'audio', path: lesson.audio_path, byteCount: lesson.audio_bytes},
+    {
+      kind: 'audio',
+      path: lesson.audio_path,
+      byteCount: lesson.audio_bytes,
+      durationSeconds: lesson.audio_seconds,
+    },
     {kind: 'pdf', path: lesson.pdf_path, byteCount: lesson.pdf_bytes},
   ];
+}
+
+/** Returns the fields of a lesson whose recording is the audio `file`. */
+export function getAudioFields(file) {
+  return {
+    audio_path: file.path,
+    audio_bytes: file.byteCount,
+    audio_seconds: file.durationSeconds,
+  };
+}
+
+export function findFile(files, kind) {
+  return files.find((file) => file.kind === kind);
+}
+
+/** Rebuilds the lesson of an item that has `files`, for use without the catalog. */
+export function getItemLesson({id, unitKey, edition, files}) {
+  const pdfFile = findFile(files, 'pdf');
+  return {
+    id,
+    unit_key: unitKey,
+    edition,
+    ...getAudioFields(findFile(files, 'audio')),
+    pdf_path: pdfFile.path,
+    pdf_bytes: pdfFile.byteCount,
+  };
+}
+
+/** Rebuilds the item's unit likewise. */
+export function getItemUnit({unitKey, seq}, title) {
+  return {
+    key: unitKey,
+    bookKey: getBookKey(unitKey),
+    branchKey: getParentKey(unitKey),
+    seq,
+    label: title,
+    title,
+    isListed: true,
+  };
 }
 
 /** Pass `lesson`, or only `unitKey` and `edition` when its metadata is unavailable. */

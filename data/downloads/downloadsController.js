@@ -1,4 +1,9 @@
-import {createItem, dropLostFiles, resetItem} from '../../logic/downloads';
+import {
+  createItem,
+  dropLostFiles,
+  findFile,
+  resetItem,
+} from '../../logic/downloads';
 import {getTranslation} from '../../logic/localization/localization';
 import {isConnectionError} from '../api/ApiError';
 import {selectScheduleDate} from '../device/selectors';
@@ -172,7 +177,10 @@ export function createDownloadsController(core) {
     resetItems(({id}) => idSet.has(id));
   }
 
-  /** Never rejects and never waits for the network. A lost file is queued again. */
+  /**
+   * Never rejects and never waits for the network. A lost file is queued again.
+   * `audioFile` describes the file at `audioUri`, which may predate a replacement.
+   */
   async function getLocalUris(lesson) {
     const item = (await waitUntilLoaded()) && itemStore.getItem(lesson.id);
     const uriByPath =
@@ -185,10 +193,13 @@ export function createDownloadsController(core) {
         dropLostFiles(current, (path) => uriByPath.get(path) !== null),
       );
     }
-    const getUri = (kind) =>
-      uriByPath.get(item.savedFiles.find((file) => file.kind === kind)?.path) ??
-      null;
-    return {audioUri: getUri('audio'), pdfUri: getUri('pdf')};
+    const audioFile = findFile(item.savedFiles, 'audio');
+    const getUri = (file) => uriByPath.get(file?.path) ?? null;
+    return {
+      audioUri: getUri(audioFile),
+      pdfUri: getUri(findFile(item.savedFiles, 'pdf')),
+      audioFile,
+    };
   }
 
   /** Resolves when the queue is idle. Never rejects. */

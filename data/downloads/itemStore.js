@@ -1,3 +1,6 @@
+import {arrayOf, isString} from '../storage/shapes';
+import {isItem} from './shapes';
+
 const ITEM_KEY_PREFIX = 'downloads/items/';
 const DELETED_IDS_KEY = 'downloads/deletedIds';
 const MAX_DELETED_ID_COUNT = 5000;
@@ -55,12 +58,12 @@ export function createItemStore({slice, storage}) {
   /** Loads every readable item into the slice, as `restoreItem` returns it. */
   async function load(restoreItem) {
     const keys = await storage.listKeys(ITEM_KEY_PREFIX);
-    const values = await storage.readMany([DELETED_IDS_KEY, ...keys]);
-    deletedIds = new Set(values[DELETED_IDS_KEY]);
-    const items = keys
-      .map((key) => values[key])
-      .filter((item) => item?.savedFiles)
-      .map(restoreItem);
+    const [itemsByKey, storedDeletedIds] = await Promise.all([
+      storage.readMany(keys, isItem),
+      storage.read(DELETED_IDS_KEY, arrayOf(isString)),
+    ]);
+    deletedIds = new Set(storedDeletedIds);
+    const items = Object.values(itemsByKey).filter(Boolean).map(restoreItem);
     slice.set({
       items: Object.fromEntries(items.map((item) => [item.id, item])),
     });

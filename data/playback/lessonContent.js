@@ -1,4 +1,13 @@
+import {
+  findFile,
+  getAudioFields,
+  getItemLesson,
+  getItemUnit,
+} from '../../logic/downloads';
+import {getTranslation} from '../../logic/localization/localization';
 import {getBookKey} from '../../logic/units';
+import {selectLesson, selectUnit} from '../catalog/selectors';
+import {selectItems} from '../downloads/selectors';
 
 /**
  * @typedef {object} LessonContent
@@ -14,11 +23,56 @@ export function createContentLoader({store, api, catalog, tracks, downloads}) {
     return store.getState().device.isOnline ? api.getMediaUrl(path) : null;
   }
 
+  /** Returns the unit's download items, in any edition, whose audio is saved. */
+  async function listPlayableItems(unitKey) {
+    await downloads.waitUntilLoaded();
+    return selectItems(store.getState()).filter(
+      (item) =>
+        item.unitKey === unitKey &&
+        item.files.length > 0 &&
+        findFile(item.savedFiles, 'audio'),
+    );
+  }
+
+  /** Like `catalog.getUnit`, but a downloaded unit needs neither the cache nor the network. */
+  async function loadUnit(unitKey) {
+    const [item] = await listPlayableItems(unitKey);
+    if (!item) {
+      return catalog.getUnit(unitKey);
+    }
+    return (
+      selectUnit(store.getState(), unitKey) ??
+      getItemUnit(item, item.title ?? getTranslation('downloads.untitled'))
+    );
+  }
+
+  /** Like `catalog.getLesson`, with the same exception. */
+  async function loadLesson(unitKey, edition) {
+    const items = await listPlayableItems(unitKey);
+    const editionItem = items.find((item) => item.edition === edition);
+    const isInCatalog =
+      selectLesson(store.getState(), unitKey, edition) !== undefined;
+    if (editionItem && !isInCatalog) {
+      return getItemLesson(editionItem);
+    }
+    try {
+      return await catalog.getLesson(unitKey, edition);
+    } catch (error) {
+      if (items.length === 0) {
+        throw error;
+      }
+      return getItemLesson(items[0]);
+    }
+  }
+
   /** @returns {Promise<LessonContent>} */
   async function loadMedia(lesson) {
-    const {audioUri, pdfUri} = await downloads.getLocalUris(lesson);
+    const {audioUri, pdfUri, audioFile} = await downloads.getLocalUris(lesson);
+    // The saved recording plays until its replacement arrives, so its own length counts.
+    const isReplaced =
+      audioUri && audioFile && audioFile.path !== lesson.audio_path;
     return {
-      lesson,
+      lesson: isReplaced ? {...lesson, ...getAudioFields(audioFile)} : lesson,
       audioUri: audioUri ?? getRemoteUri(lesson.audio_path),
       pdfUri: pdfUri ?? getRemoteUri(lesson.pdf_path),
       isAudioLocal: Boolean(audioUri),
@@ -26,13 +80,13 @@ export function createContentLoader({store, api, catalog, tracks, downloads}) {
   }
 
   /**
-   * Rejects with ApiError if the lesson is neither cached nor reachable.
+   * Rejects with ApiError if the lesson is not cached, downloaded or reachable.
    *
    * @param {string} [edition] Defaults to the edition chosen for the book.
    * @returns {Promise<LessonContent>}
    */
   async function loadContent(unitKey, edition) {
-    const lesson = await catalog.getLesson(
+    const lesson = await loadLesson(
       unitKey,
       edition ?? tracks.getEdition(getBookKey(unitKey)),
     );
@@ -43,11 +97,12 @@ export function createContentLoader({store, api, catalog, tracks, downloads}) {
 
   /** Like loadMedia, with the catalog's current files if an editor replaced them. */
   async function reloadContent(lesson) {
-    const currentLesson = await catalog
-      .getLesson(lesson.unit_key, lesson.edition)
-      .catch(() => null);
+    const currentLesson = await loadLesson(
+      lesson.unit_key,
+      lesson.edition,
+    ).catch(() => null);
     return loadMedia(currentLesson?.id === lesson.id ? currentLesson : lesson);
   }
 
-  return {loadContent, reloadContent, loadMedia};
+  return {loadUnit, loadContent, reloadContent, loadMedia};
 }

@@ -35,7 +35,7 @@ function selectCurrentEntry(state) {
 /** Decides which lesson is in the player. It runs with no screen mounted. */
 export function createPlaybackController(dependencies) {
   const {store, services, storage, snackbar, settings} = dependencies;
-  const {analytics, records, catalog, tracks} = dependencies;
+  const {analytics, records, tracks} = dependencies;
   const slice = createSlice(store, 'playback', EMPTY_STATE);
   const contentLoader = createContentLoader(dependencies);
   const documentViews = createDocumentViews(storage);
@@ -131,7 +131,7 @@ export function createPlaybackController(dependencies) {
       return resumeLesson(positionSeconds);
     }
     const [unit, content] = await Promise.all([
-      catalog.getUnit(unitKey),
+      contentLoader.loadUnit(unitKey),
       contentLoader.loadContent(unitKey, edition),
       records.waitUntilLoaded(),
     ]).catch(() => []);
@@ -241,6 +241,7 @@ export function createPlaybackController(dependencies) {
     seekTo: transport.seekTo,
     skipBy: transport.skipBy,
     setRate: (playbackRate) => settings.update({playbackRate}),
+    loadUnit: contentLoader.loadUnit,
     loadContent: contentLoader.loadContent,
     sleepTimer,
     documentViews,

@@ -32,7 +32,7 @@ export function useLessonContent(unitKey, edition) {
     let isCurrent = true;
 
     async function loadContent() {
-      const loadedUnit = await catalog.getUnit(unitKey);
+      const loadedUnit = await playback.loadUnit(unitKey);
       if (!isCurrent) {
         return;
       }
