@@ -6,11 +6,12 @@ export {frozenDevice};
 
 /** Launches the frozen device, with `textsByKey` written over its stored values. */
 export async function launchFrozenDevice({
+  values = frozenDevice.values,
   textsByKey = {},
   isOnline = false,
 } = {}) {
   const services = createSessionServices();
-  for (const [key, value] of Object.entries(frozenDevice.values)) {
+  for (const [key, value] of Object.entries(values)) {
     services.keyValueStorage.values.set(
       key,
       textsByKey[key] ?? JSON.stringify(value),
@@ -20,7 +21,10 @@ export async function launchFrozenDevice({
     services.fileSystem.files.set(...entry),
   );
   await services.keychain.writeSession(frozenDevice.session);
-  services.server.on('PUT /progress', () => new Promise(() => {}));
+  // The server must not supply or change the records under test.
+  ['GET /progress', 'PUT /progress'].forEach((route) =>
+    services.server.on(route, () => new Promise(() => {})),
+  );
   services.network.setState({isOnline});
   return createTestCore({services});
 }

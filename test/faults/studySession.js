@@ -46,11 +46,11 @@ const LISTS_BY_ROUTE = {
 
 /** Reduces the served catalog to a Bavli that has only Berakhot. */
 function reduceCatalog(catalog) {
-  const [root, order, tractate] = catalog.branchesByBookKey.bavli;
+  const [root, tractate] = catalog.branchesByBookKey.bavli;
   const unitCount = tractate.leaf_count;
   catalog.branchesByBookKey.bavli = [
     {...root, leaf_count: unitCount},
-    {...order, leaf_count: unitCount},
+
     tractate,
   ];
   catalog.books = catalog.books
