@@ -18,12 +18,17 @@ export const PAGE_NAMES_BY_TAB = {
   ],
 };
 
-/** Arguments of React Navigation's `navigate` that open `pageName` from any page. */
-export function getNavigateArguments(pageName, params) {
-  const tabName = Object.keys(PAGE_NAMES_BY_TAB).find((name) =>
+function findTabName(pageName) {
+  return Object.keys(PAGE_NAMES_BY_TAB).find((name) =>
     PAGE_NAMES_BY_TAB[name].includes(pageName),
   );
-  if (tabName === undefined) {
+}
+
+/** Arguments of React Navigation's `navigate` that open `pageName` from `currentPageName`. */
+export function getNavigateArguments(pageName, params, currentPageName) {
+  const tabName = findTabName(pageName);
+  // The nested form renders every navigator twice, so it is only for a change of tab.
+  if (tabName === undefined || tabName === findTabName(currentPageName)) {
     return [pageName, params, {pop: true}];
   }
   const isTabRoot = PAGE_NAMES_BY_TAB[tabName][0] === pageName;

@@ -1,4 +1,5 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Touchable from '../components/buttons/Touchable';
@@ -24,16 +25,6 @@ export default function TabBar({state, navigation, insets}) {
   const pageName = getFocusedRouteNameFromRoute(state.routes[state.index]);
   const safeAreaStyle = {paddingBottom: Math.max(insets.bottom, spacing.xs)};
 
-  function selectTab(route) {
-    // The focused tab's stack pops to its root on this event.
-    navigation.emit({
-      type: 'tabPress',
-      target: route.key,
-      canPreventDefault: true,
-    });
-    navigation.navigate(route.name);
-  }
-
   return (
     <View style={styles.dock}>
       <View style={{paddingHorizontal: Math.max(insets.left, insets.right)}}>
@@ -48,7 +39,8 @@ export default function TabBar({state, navigation, insets}) {
               key={route.key}
               tabName={route.name}
               isSelected={index === state.index}
-              onPress={() => selectTab(route)}
+              routeKey={route.key}
+              navigation={navigation}
             />
           ))}
         </View>
@@ -57,10 +49,25 @@ export default function TabBar({state, navigation, insets}) {
   );
 }
 
-function TabButton({tabName, isSelected, onPress}) {
+const TabButton = memo(function TabButton({
+  tabName,
+  isSelected,
+  routeKey,
+  navigation,
+}) {
   const styles = useThemedStyles(createStyles);
   const label = getTranslation(`common.tabs.${tabName}`);
   const color = isSelected ? 'primary' : 'textSecondary';
+
+  function selectTab() {
+    // The focused tab's stack pops to its root on this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(tabName);
+  }
 
   return (
     <Touchable
@@ -68,7 +75,7 @@ function TabButton({tabName, isSelected, onPress}) {
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={selectTab}
       style={styles.tab}>
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon name={TAB_ICONS[tabName]} color={color} />
@@ -83,7 +90,7 @@ function TabButton({tabName, isSelected, onPress}) {
       </Caption>
     </Touchable>
   );
-}
+});
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {createStackNavigator} from '@react-navigation/stack';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
@@ -20,6 +21,7 @@ import SettingsPage from '../pages/SettingsPage/SettingsPage';
 import SignInCodePage from '../pages/SignInCodePage/SignInCodePage';
 import SignInPage from '../pages/SignInPage/SignInPage';
 import TodayPage from '../pages/TodayPage/TodayPage';
+import PauseWhileHidden from './PauseWhileHidden';
 import TabBar from './TabBar';
 
 const PAGES = {
@@ -45,26 +47,34 @@ const Stack = createStackNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
-function TabStack({tabName, navigatorOptions}) {
+// Memoized, so that a navigation in one tab does not render the others.
+const TabStack = memo(function TabStack({tabName, navigatorOptions}) {
   const animation = useReducedMotion() ? 'none' : undefined;
 
   return (
     <View style={styles.fill}>
-      <Stack.Navigator
-        screenOptions={{headerShown: false, cardStyle: styles.fill, animation}}
-        {...navigatorOptions}>
-        {PAGE_NAMES_BY_TAB[tabName].map((pageName) => (
-          <Stack.Screen
-            key={pageName}
-            name={pageName}
-            component={PAGES[pageName]}
-          />
-        ))}
-      </Stack.Navigator>
+      <PauseWhileHidden>
+        {' '}
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            cardStyle: styles.fill,
+            animation,
+          }}
+          {...navigatorOptions}>
+          {PAGE_NAMES_BY_TAB[tabName].map((pageName) => (
+            <Stack.Screen
+              key={pageName}
+              name={pageName}
+              component={PAGES[pageName]}
+            />
+          ))}
+        </Stack.Navigator>
+      </PauseWhileHidden>
       <Snackbar />
     </View>
   );
-}
+});
 
 export default function Tabs({navigatorOptions}) {
   return (

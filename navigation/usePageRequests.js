@@ -15,7 +15,11 @@ export function usePageRequests(navigationRef, isReady) {
       if (request) {
         pageRequests.clear();
         navigationRef.navigate(
-          ...getNavigateArguments(request.pageName, request.params),
+          ...getNavigateArguments(
+            request.pageName,
+            request.params,
+            navigationRef.getCurrentRoute()?.name,
+          ),
         );
       }
     }
