@@ -52,7 +52,7 @@ function CelebrationCard({milestones}) {
     return () => clearTimeout(timer);
   }, [achievements, milestones]);
 
-  function share() {
+  function shareMilestone() {
     achievements.dismissCelebration();
     shareText(shareContent);
   }
@@ -81,7 +81,7 @@ function CelebrationCard({milestones}) {
             icon="share-variant-outline"
             variant="accent"
             label={getTranslation('common.share')}
-            onPress={share}
+            onPress={shareMilestone}
           />
         </View>
       </Animated.View>

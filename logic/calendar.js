@@ -75,7 +75,7 @@ function getLastSundayMs(year, monthIndex) {
  * Applies the rule in force since 2013: UTC+3 from 02:00 on the Friday before the last Sunday of March
  * (00:00 UTC) until 02:00 on the last Sunday of October (23:00 UTC on Saturday), and UTC+2 otherwise.
  */
-export function getIsraelUtcOffsetMinutes(timestampMs) {
+function getIsraelUtcOffsetMinutes(timestampMs) {
   const year = new Date(timestampMs).getUTCFullYear();
   const dstStartMs = getLastSundayMs(year, 2) - 2 * MS_PER_DAY;
   const dstEndMs = getLastSundayMs(year, 9) - MS_PER_HOUR;

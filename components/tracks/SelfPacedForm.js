@@ -16,7 +16,7 @@ export default function SelfPacedForm({form, onPickUnit, onDone}) {
   const {snackbar} = useCore();
   const styles = useThemedStyles(createStyles);
 
-  function save() {
+  function saveTrack() {
     form.save();
     snackbar.show({
       message: getTranslation(
@@ -26,7 +26,7 @@ export default function SelfPacedForm({form, onPickUnit, onDone}) {
     onDone();
   }
 
-  function unfollow() {
+  function unfollowTrack() {
     form.unfollow();
     onDone();
   }
@@ -80,14 +80,14 @@ export default function SelfPacedForm({form, onPickUnit, onDone}) {
         label={getTranslation(
           form.follow ? 'tracks.follow.save' : 'tracks.follow.start',
         )}
-        onPress={save}
+        onPress={saveTrack}
       />
       {form.follow && (
         <Button
           testID="follow.selfPaced.unfollow"
           variant="dangerText"
           label={getTranslation('tracks.follow.stop')}
-          onPress={unfollow}
+          onPress={unfollowTrack}
         />
       )}
     </>

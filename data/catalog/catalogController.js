@@ -96,7 +96,7 @@ export function createCatalogController({store, storage, api}) {
     }
   }
 
-  // Every call makes its own request: one that hangs on a dead connection must not delay the next.
+  // Every call makes its own request: one that hangs on a broken connection must not delay the next.
   function fetchIndex() {
     if (slice.get().status === 'error') {
       slice.set({status: 'loading', errorCode: null});

@@ -12,7 +12,7 @@ import {createSlice} from '../store/createSlice';
 
 const STORAGE_KEY = 'settings';
 
-export const DEFAULT_SETTINGS = {
+const DEFAULT_SETTINGS = {
   theme: 'automatic',
   region: 'israel',
   isRegionOfferAnswered: false,

@@ -66,8 +66,8 @@ function getCommands(ports) {
 }
 
 function formatShellCommand(command) {
-  const quote = (word) => `'${String(word).replaceAll("'", "'\\''")}'`;
-  return `exec ${command.map(quote).join(' ')}`;
+  const quoteArgument = (word) => `'${String(word).replaceAll("'", "'\\''")}'`;
+  return `exec ${command.map(quoteArgument).join(' ')}`;
 }
 
 async function main() {

@@ -8,7 +8,7 @@ import UnitActionsSheet from './UnitActionsSheet';
 export default function BookSheets({book, content}) {
   const {sheet, setSheet} = content;
   // A sheet that was replaced must not close its successor.
-  const close = () =>
+  const closeSheet = () =>
     setSheet((current) => (current === sheet ? null : current));
 
   switch (sheet?.type) {
@@ -18,12 +18,16 @@ export default function BookSheets({book, content}) {
           book={book}
           branch={sheet.branch}
           content={content}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     case 'unit':
       return (
-        <UnitActionsSheet unit={sheet.unit} content={content} onClose={close} />
+        <UnitActionsSheet
+          unit={sheet.unit}
+          content={content}
+          onClose={closeSheet}
+        />
       );
     case 'follow':
       return (
@@ -31,19 +35,23 @@ export default function BookSheets({book, content}) {
           isVisible
           bookKey={book.key}
           startUnitKey={sheet.unit?.key}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     case 'markDate':
       return (
-        <MarkDateSheet isVisible unitKey={sheet.unit.key} onClose={close} />
+        <MarkDateSheet
+          isVisible
+          unitKey={sheet.unit.key}
+          onClose={closeSheet}
+        />
       );
     case 'download':
       return (
         <BranchDownloadSheet
           isVisible
           branchKey={sheet.branch.key}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     default:

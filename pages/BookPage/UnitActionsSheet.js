@@ -18,15 +18,15 @@ export default function UnitActionsSheet({unit, content, onClose}) {
   const count = useStore(
     (state) => selectCompletionsByUnitKey(state).get(unit.key)?.length ?? 0,
   );
-  const mark = () => completions.mark(unit.key);
+  const markUnit = () => completions.mark(unit.key);
 
   const actions = [
     createAction('open', 'book-open-variant', () =>
       openPage('Lesson', {unitKey: unit.key}),
     ),
     count === 0
-      ? createAction('mark', 'check-circle-outline', mark)
-      : createAction('review', 'repeat', mark),
+      ? createAction('mark', 'check-circle-outline', markUnit)
+      : createAction('review', 'repeat', markUnit),
     createAction('markDate', 'calendar-check-outline', () =>
       content.setSheet({type: 'markDate', unit}),
     ),

@@ -32,7 +32,7 @@ export default function CommunityList({
   const list = useStore((state) => state.community[name]);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshLists() {
     setIsRefreshing(true);
     await community.refresh();
     setIsRefreshing(false);
@@ -41,7 +41,7 @@ export default function CommunityList({
   const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshLists}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

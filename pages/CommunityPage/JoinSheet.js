@@ -29,7 +29,7 @@ export default function JoinSheet({membership, onClose}) {
     useForm({defaultValues: {name: '', contact: ''}});
   const submitError = formState.errors.root?.message;
 
-  function close() {
+  function closeSheet() {
     clearErrors();
     onClose();
   }
@@ -37,7 +37,7 @@ export default function JoinSheet({membership, onClose}) {
   async function sendRequest(values) {
     try {
       await community.requestToJoin(membership.id, values);
-      close();
+      closeSheet();
       snackbar.show({
         message: getTranslation('community.memberships.sentNotice'),
       });
@@ -52,7 +52,7 @@ export default function JoinSheet({membership, onClose}) {
       isVisible={membership !== null}
       title={getTranslation('community.memberships.join')}
       subtitle={membership?.title_he}
-      onClose={close}
+      onClose={closeSheet}
       footer={
         <Button
           testID="community.join.submit"

@@ -57,7 +57,7 @@ function ResultActions({result, donation, areDedicationsShown, ...actions}) {
       testID="donation.retry"
       label={getTranslation(labelKey)}
       isLoading={actions.isRetrying}
-      onPress={actions.retry}
+      onPress={actions.retryPayment}
     />
   );
   const renderCloseButton = (labelKey, variant) => (
@@ -65,7 +65,7 @@ function ResultActions({result, donation, areDedicationsShown, ...actions}) {
       testID="donation.close"
       variant={variant}
       label={getTranslation(labelKey)}
-      onPress={actions.close}
+      onPress={actions.closePage}
     />
   );
 

@@ -19,7 +19,7 @@ export function useDonationResultPage() {
     }, [donations]),
   );
 
-  async function retry() {
+  async function retryPayment() {
     setIsRetrying(true);
     try {
       await donations.retry();
@@ -29,14 +29,14 @@ export function useDonationResultPage() {
     setIsRetrying(false);
   }
 
-  function close() {
+  function closePage() {
     navigation.popToTop();
     openPage('Today');
   }
 
   function showDedications() {
     settings.update({showDedications: true});
-    close();
+    closePage();
   }
 
   return {
@@ -44,8 +44,8 @@ export function useDonationResultPage() {
     donation: useStore((state) => state.donations.donation),
     areDedicationsShown: useStore((state) => state.settings.showDedications),
     isRetrying,
-    retry,
-    close,
+    retryPayment,
+    closePage,
     showDedications,
     editForm: () => openPage('Donate'),
   };

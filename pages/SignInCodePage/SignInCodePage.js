@@ -55,7 +55,7 @@ export default function SignInCodePage() {
           label={getTranslation('account.code.resend')}
           isDisabled={page.pendingAction !== null}
           isLoading={page.pendingAction === 'resend'}
-          onPress={page.resend}
+          onPress={page.resendCode}
         />
       )}
     </SignInLayout>

@@ -24,11 +24,11 @@ export function useCountdown(durationSeconds) {
     return () => clearInterval(timer);
   }, [clock, isRunning]);
 
-  function restart() {
+  function restartCountdown() {
     const restartedAtMs = clock.now();
     setStartedAtMs(restartedAtMs);
     setNowMs(restartedAtMs);
   }
 
-  return {remainingSeconds, restart};
+  return {remainingSeconds, restartCountdown};
 }

@@ -45,11 +45,11 @@ export function useSignInCodePage() {
     });
   }
 
-  function resend() {
+  function resendCode() {
     return runAction('resend', async () => {
       await account.requestCode(email);
       setCode('');
-      countdown.restart();
+      countdown.restartCountdown();
       snackbar.show({message: getTranslation('account.code.resent')});
     });
   }
@@ -77,7 +77,7 @@ export function useSignInCodePage() {
       error?.code === 'too_many_attempts' ? 0 : countdown.remainingSeconds,
     changeCode,
     submit: () => submitCode(code),
-    resend,
+    resendCode,
     skip: leaveSignIn,
   };
 }

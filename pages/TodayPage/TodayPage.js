@@ -35,7 +35,7 @@ export default function TodayPage() {
       refreshControl={
         <RefreshControl
           refreshing={page.isRefreshing}
-          onRefresh={page.refresh}
+          onRefresh={page.refreshPage}
           tintColor={colors.primary}
           colors={[colors.primary]}
           progressBackgroundColor={colors.surface}
@@ -88,7 +88,7 @@ function TodayContent({page}) {
           {...trackDay}
           isFeatured={index === 0}
           isLoading={page.isDayLoading}
-          onRetry={page.refresh}
+          onRetry={page.refreshPage}
         />
       ))}
       {page.dayOffset === 0 && <BacklogSection today={page.today} />}

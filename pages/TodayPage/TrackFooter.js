@@ -18,7 +18,7 @@ export default function TrackFooter({track, date, day, colors, divider}) {
   const isToday = date === track.today;
   const isFinishedToday = isToday && isDayCompleted(day.items);
 
-  function restart() {
+  function restartTrack() {
     tracks
       .restart(track.follow.id)
       .catch((error) => snackbar.show({message: getErrorText(error)}));
@@ -43,7 +43,7 @@ export default function TrackFooter({track, date, day, colors, divider}) {
           variant={colors.tonalVariant}
           icon="restart"
           label={getTranslation('today.track.restart')}
-          onPress={restart}
+          onPress={restartTrack}
           style={styles.restart}
         />
       </>

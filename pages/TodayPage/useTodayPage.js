@@ -26,8 +26,8 @@ function useDayLoading(dayOffset, isDayMissing) {
   useEffect(() => {
     let isCurrent = true;
     if (request.isDayMissing) {
-      const settle = () => isCurrent && setSettledRequest(request);
-      tracks.loadDay(request.dayOffset).then(settle, settle);
+      const markSettled = () => isCurrent && setSettledRequest(request);
+      tracks.loadDay(request.dayOffset).then(markSettled, markSettled);
     }
     return () => {
       isCurrent = false;
@@ -57,7 +57,7 @@ export function useTodayPage() {
   const isDayMissing = trackDays.some(({day}) => !day);
   const isDayLoading = useDayLoading(dayOffset, isDayMissing);
 
-  async function refresh() {
+  async function refreshPage() {
     setIsRefreshing(true);
     const [isRefreshed] = await Promise.all([
       catalog.refresh(),
@@ -83,7 +83,7 @@ export function useTodayPage() {
       !isDayMissing &&
       isDayCompleted(trackDays.flatMap(({day}) => day.items)),
     isRefreshing,
-    refresh,
+    refreshPage,
     markDateUnitKey,
     setMarkDateUnitKey,
   };

@@ -19,7 +19,7 @@ export function createAccountBackend({pageSize = 1000} = {}) {
     return {token, user_key: account.userKey, email: account.email};
   }
 
-  function authenticate(headers) {
+  function authenticateRequest(headers) {
     const session = sessionsByToken.get(headers.authorization?.split(' ')[1]);
     if (!session || session.errorCode) {
       throw new HttpError(401, session?.errorCode ?? 'token_missing');
@@ -79,20 +79,20 @@ export function createAccountBackend({pageSize = 1000} = {}) {
     },
 
     'POST /auth/renew': ({headers}) =>
-      issueToken(authenticate(headers).account),
+      issueToken(authenticateRequest(headers).account),
 
     'POST /auth/sign-out': ({headers}) => {
-      authenticate(headers).errorCode = 'token_revoked';
+      authenticateRequest(headers).errorCode = 'token_revoked';
     },
 
     'DELETE /account': ({headers}) => {
-      const {email} = authenticate(headers).account;
+      const {email} = authenticateRequest(headers).account;
       invalidateTokens(email, 'account_deleted');
       accountsByEmail.delete(email);
     },
 
     'PUT /progress': ({headers, query, body}) => {
-      const {account} = authenticate(headers);
+      const {account} = authenticateRequest(headers);
       let isUpToDate = account.revision === Number(query.cursor);
       const rejections = [];
       for (const apiName of API_NAMES) {
@@ -110,7 +110,9 @@ export function createAccountBackend({pageSize = 1000} = {}) {
     },
 
     'GET /progress': ({headers, query}) => {
-      const rows = Array.from(authenticate(headers).account.rows.values())
+      const rows = Array.from(
+        authenticateRequest(headers).account.rows.values(),
+      )
         .filter((row) => row.revision > Number(query.cursor))
         .sort((a, b) => a.revision - b.revision);
       const pageRows = rows.slice(0, pageSize);

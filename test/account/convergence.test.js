@@ -61,16 +61,16 @@ async function createDevice(backend, initialClockErrorMs) {
   device.sync = async (remainingFaults = []) => {
     const createMethod = (method) => async (path, options) => {
       const request = {headers, body: options.body, ...options.params};
-      const send = () => backend.handlers[`${method} ${path}`](request);
+      const sendRequest = () => backend.handlers[`${method} ${path}`](request);
       const fault = remainingFaults.shift();
       if (fault === 'dropRequest') {
         throw NETWORK_ERROR;
       }
-      const response = send();
+      const response = sendRequest();
       if (fault === 'dropResponse') {
         throw NETWORK_ERROR;
       } else if (fault === 'repeatLater') {
-        device.repeatedRequests.push(send);
+        device.repeatedRequests.push(sendRequest);
       } else if (fault === 'editInFlight') {
         device.records.save('progressEntries', createProgressEntry(100));
       }
@@ -111,7 +111,7 @@ function createActions(activeCompletionIds) {
     restart: (device) => device.restart(),
     sync: (device, step) => device.sync([...step.faults]),
     repeatRequests: (device) =>
-      device.repeatedRequests.splice(0).forEach((send) => send()),
+      device.repeatedRequests.splice(0).forEach((sendRequest) => sendRequest()),
   };
 }
 

@@ -3,7 +3,8 @@ import * as fetchPolyfill from 'whatwg-fetch';
 import fetch from '../../adapters/fetch';
 import {createApi, REQUEST_TIMEOUT_MS} from '../../data/api/client';
 
-const api = () => createApi({config: {apiUrl: 'https://api.test'}, fetch});
+const createTestApi = () =>
+  createApi({config: {apiUrl: 'https://api.test'}, fetch});
 let xhr;
 
 class FakeXMLHttpRequest {
@@ -37,7 +38,7 @@ beforeEach(() => {
 });
 
 test('the method, address, token and JSON body reach XMLHttpRequest', async () => {
-  const client = api();
+  const client = createTestApi();
   client.setToken('secret');
 
   client.PUT('/progress', {body: {note: 'שלום'}});
@@ -52,7 +53,7 @@ test('the method, address, token and JSON body reach XMLHttpRequest', async () =
 });
 
 test('a GET has no body', async () => {
-  api().GET('/catalog');
+  createTestApi().GET('/catalog');
   await flushMicrotasks();
 
   expect(xhr.send).toHaveBeenCalledWith(null);
@@ -62,7 +63,7 @@ test.each([
   [200, '{"version":"7"}', {version: '7'}],
   [204, '', undefined],
 ])('a %d response resolves while no timer runs', async (status, text, body) => {
-  const result = api().GET('/catalog');
+  const result = createTestApi().GET('/catalog');
   await flushMicrotasks();
 
   xhr.respond(status, text);
@@ -71,7 +72,7 @@ test.each([
 });
 
 test("an error response keeps its status and the server's code", async () => {
-  const result = api().GET('/catalog');
+  const result = createTestApi().GET('/catalog');
   await flushMicrotasks();
 
   xhr.respond(404, '{"code":"not_found"}');
@@ -82,7 +83,7 @@ test("an error response keeps its status and the server's code", async () => {
 test.each(['onerror', 'ontimeout'])(
   '%s rejects while no timer runs',
   async (handlerName) => {
-    const result = api().GET('/catalog');
+    const result = createTestApi().GET('/catalog');
     await flushMicrotasks();
 
     xhr[handlerName]();
@@ -92,7 +93,7 @@ test.each(['onerror', 'ontimeout'])(
 );
 
 test("the client's timeout aborts the request before the native one", async () => {
-  const result = api().GET('/catalog');
+  const result = createTestApi().GET('/catalog');
   await flushMicrotasks();
 
   jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);

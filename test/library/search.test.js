@@ -16,7 +16,7 @@ const index = createSearchIndex(
   branches,
   Object.fromEntries(branches.map(({key, leaves}) => [key, leaves])),
 );
-const search = (query) => searchCatalog(index, query);
+const findResults = (query) => searchCatalog(index, query);
 const describeResult = ({path, title}) =>
   [path[0], title].filter(Boolean).join(': ');
 
@@ -28,10 +28,10 @@ test.each([
     'bavli/berakhot/12',
   ],
 ])('T1: the queries %j have identical results', (queries, expectedKey) => {
-  const expected = search(queries[0]);
+  const expected = findResults(queries[0]);
 
   expect(expected[0].key).toBe(expectedKey);
-  queries.forEach((query) => expect(search(query)).toEqual(expected));
+  queries.forEach((query) => expect(findResults(query)).toEqual(expected));
 });
 
 test.each([
@@ -79,12 +79,12 @@ test.each([
   ['ברכות 999', 'תלמוד בבלי: ברכות'],
   ['משנה ברורה סימ', 'משנה ברורה'],
 ])('the first result of "%s" is %s', (query, expected) => {
-  expect(search(query).map(describeResult)[0]).toBe(expected);
+  expect(findResults(query).map(describeResult)[0]).toBe(expected);
 });
 
 test('a name that occurs in several books has a result with a path for each', () => {
   expect(
-    search('ברכות')
+    findResults('ברכות')
       .slice(0, 4)
       .map((result) => result.path),
   ).toEqual([
@@ -96,14 +96,14 @@ test('a name that occurs in several books has a result with a path for each', ()
 });
 
 test('spelling variants are only a fallback', () => {
-  expect(search('שבועות').map((result) => result.title)).not.toContain(
+  expect(findResults('שבועות').map((result) => result.title)).not.toContain(
     'שביעית',
   );
 });
 
 test('unlisted branches and their units are left out', () => {
   const bookKeys = ['סנהדרין', 'סנהדרין 5']
-    .flatMap(search)
+    .flatMap(findResults)
     .map((result) => result.bookKey);
 
   expect(bookKeys).toContain('bavli');
@@ -114,7 +114,7 @@ test('every alias finds its title', () => {
   const missedAliases = Object.entries(aliasesByTitle).flatMap(
     ([title, aliases]) =>
       aliases.filter(
-        (alias) => !search(alias).some((result) => result.title === title),
+        (alias) => !findResults(alias).some((result) => result.title === title),
       ),
   );
 
@@ -131,7 +131,8 @@ test('every listed branch and its last unit are found by their displayed titles'
 
   expect(
     targets.filter(
-      ({key, title}) => !search(title).some((result) => result.key === key),
+      ({key, title}) =>
+        !findResults(title).some((result) => result.key === key),
     ),
   ).toEqual([]);
 });
@@ -147,14 +148,14 @@ test.each([
   '0',
   'ב '.repeat(5000),
 ])('query %# has no results', (query) => {
-  expect(search(query)).toEqual([]);
+  expect(findResults(query)).toEqual([]);
 });
 
 test('any text gives a bounded list of distinct results', () => {
   const character = fc.constantFrom(...'אבדהויכמסעפרשת   ״׳12\u05b8');
   fc.assert(
     fc.property(fc.string({unit: character}), (query) => {
-      const keys = search(query).map((result) => result.key);
+      const keys = findResults(query).map((result) => result.key);
       expect(keys.length).toBeLessThanOrEqual(MAX_RESULT_COUNT);
       expect(new Set(keys).size).toBe(keys.length);
     }),

@@ -3,7 +3,7 @@ import createFakeServices from '../fakes';
 import serveCatalog from './catalogFixture';
 
 /** Sunday morning in Israel; the Daf Yomi is Temurah 21. */
-export const DEFAULT_NOW = '2027-01-10T08:00:00+02:00';
+const DEFAULT_NOW = '2027-01-10T08:00:00+02:00';
 const MAX_ASYNC_DEPTH = 20;
 const runningCores = new Set();
 
