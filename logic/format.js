@@ -1,16 +1,13 @@
 import {getTranslation} from './localization/localization';
 
+export {formatNumber} from './localization/formatNumber';
+
 const MEGABYTE = 1_000_000;
 const GIGABYTE = 1_000_000_000;
 
 /** Keeps Latin text or digits in left-to-right order inside a Hebrew sentence. */
 export function isolateLeftToRight(text) {
   return `\u2066${text}\u2069`;
-}
-
-/** 2711 → "2,711" */
-export function formatNumber(integer) {
-  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** 1084 → "18:04"; 3725 → "1:02:05" */

@@ -1,15 +1,18 @@
 import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {useCore, useStore} from '../../data/store/context';
 import {selectScheduleUnit} from '../../data/tracks/selectors';
 import {selectScheduleDate} from '../../data/device/selectors';
 import {getTranslation} from '../../logic/localization/localization';
 import {getScheduleFollowId} from '../../logic/tracks';
+import {spacing} from '../../styles/tokens';
 import Chip from '../buttons/Chip';
 import ListRow from '../layout/ListRow';
+import {Caption} from '../text/Text';
 
 /** A schedule with today's unit and a button that follows or unfollows it. `onChange` runs after either. */
-export default function ScheduleRow({schedule, onChange, style, testID}) {
+export default function ScheduleRow({schedule, onChange, testID}) {
   const {tracks, snackbar} = useCore();
   const followId = getScheduleFollowId(schedule.key);
   const isFollowed = useStore(
@@ -35,31 +38,37 @@ export default function ScheduleRow({schedule, onChange, style, testID}) {
     onChange?.();
   }
 
-  const subtitle = [
-    schedule.description_he,
-    unit && getTranslation('tracks.follow.todayUnit', {unit: unit.title}),
-  ]
-    .filter(Boolean)
-    .join('\n');
   const action = isFollowed ? 'leave' : 'join';
 
   return (
-    <ListRow
-      isName
-      icon={isFollowed ? 'check-circle' : undefined}
-      title={name}
-      subtitle={subtitle}
-      style={style}
-      detailElement={
-        <Chip
-          testID={testID}
-          icon={isFollowed ? undefined : 'plus'}
-          variant={isFollowed ? 'dangerText' : 'tonal'}
-          label={getTranslation(`tracks.follow.${action}`)}
-          aria-label={getTranslation(`tracks.follow.${action}Label`, {name})}
-          onPress={toggleFollow}
-        />
-      }
-    />
+    <View>
+      <ListRow
+        isName
+        icon={isFollowed ? 'check-circle' : undefined}
+        title={name}
+        subtitle={
+          unit && getTranslation('tracks.follow.todayUnit', {unit: unit.title})
+        }
+        detailElement={
+          <Chip
+            testID={testID}
+            icon={isFollowed ? undefined : 'plus'}
+            variant={isFollowed ? 'dangerText' : 'tonal'}
+            label={getTranslation(`tracks.follow.${action}`)}
+            aria-label={getTranslation(`tracks.follow.${action}Label`, {name})}
+            onPress={toggleFollow}
+          />
+        }
+      />
+      <Caption style={styles.description}>{schedule.description_he}</Caption>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  description: {
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

@@ -11,7 +11,9 @@ test('library and search', async ({app, page}) => {
   await app.openPage('Library');
   await captureScreenshots(page, 'library/books');
 
-  await page.getByTestId('library.book.tanya').scrollIntoViewIfNeeded();
+  await page
+    .getByTestId('library.book.tanya')
+    .evaluate((book) => book.scrollIntoView());
   await captureScreenshots(page, 'library/shelf');
 
   await page.getByTestId('library.guide').click();

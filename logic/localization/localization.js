@@ -1,5 +1,6 @@
 import {I18n} from 'i18n-js';
 
+import {formatNumber} from './formatNumber';
 import about from './he/about.json';
 import account from './he/account.json';
 import book from './he/book.json';
@@ -47,9 +48,17 @@ i18n.pluralization.register('he', (_, count) => [
   'other',
 ]);
 
-/** `values` fills `%{name}` placeholders; `values.count` also selects the plural form. */
+/**
+ * `values` fills `%{name}` placeholders. `values.count` also selects the plural
+ * form, and `%{formattedCount}` is that count with thousands separators.
+ */
 export function getTranslation(key, values) {
-  return i18n.t(key, values);
+  return i18n.t(
+    key,
+    values?.count === undefined
+      ? values
+      : {...values, formattedCount: formatNumber(values.count)},
+  );
 }
 
 /** The text for an error's `code`: from `<area>.errors`, then `common.errors`. */

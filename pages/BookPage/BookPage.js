@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
 import ErrorState from '../../components/ErrorState';
 import Page from '../../components/layout/Page';
+import ListSkeleton from '../../components/ListSkeleton';
 import Skeleton from '../../components/Skeleton';
 import StateView from '../../components/StateView';
 import {getTranslation} from '../../logic/localization/localization';
@@ -50,9 +51,9 @@ function BookState({isMissing, error, retry, openLibrary}) {
   }
   return (
     <View testID="book.loading" style={styles.skeletons}>
-      <Skeleton height={200} />
+      <ListSkeleton rowCount={1} hasCovers />
       <Skeleton height={20} width="30%" />
-      <Skeleton height={340} />
+      <ListSkeleton rowCount={5} />
     </View>
   );
 }

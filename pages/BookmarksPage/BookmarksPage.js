@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import Button from '../../components/buttons/Button';
 import Page from '../../components/layout/Page';
-import Skeleton from '../../components/Skeleton';
+import ListSkeleton from '../../components/ListSkeleton';
 import StateView from '../../components/StateView';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
@@ -47,7 +47,7 @@ export default function BookmarksPage() {
               />
             </StateView>
           ) : (
-            <Skeleton height={132} />
+            <ListSkeleton rowCount={2} hasCovers />
           )}
         </ScrollView>
       )}

@@ -4,14 +4,12 @@ import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 
 import ErrorState from '../../components/ErrorState';
 import Notice from '../../components/Notice';
-import Skeleton from '../../components/Skeleton';
+import ListSkeleton from '../../components/ListSkeleton';
 import StateView from '../../components/StateView';
 import {useTheme} from '../../components/theme';
 import {useCore, useStore} from '../../data/store/context';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
-
-const SKELETON_KEYS = [1, 2, 3, 4];
 
 /**
  * The list `name` of state.community, with its loading, empty and error states.
@@ -107,7 +105,7 @@ function Placeholder({items, error, name, icon}) {
       />
     );
   }
-  return SKELETON_KEYS.map((key) => <Skeleton key={key} height={88} />);
+  return <ListSkeleton rowCount={4} hasCovers />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../components/buttons/Button';
 import ErrorState from '../../components/ErrorState';
 import Page from '../../components/layout/Page';
-import Skeleton from '../../components/Skeleton';
+import ListSkeleton from '../../components/ListSkeleton';
 import StateView from '../../components/StateView';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
@@ -97,8 +97,8 @@ function PageState({page}) {
   if (page.status === 'loading') {
     return (
       <>
-        <Skeleton height={102} />
-        <Skeleton height={284} />
+        <ListSkeleton rowCount={1} />
+        <ListSkeleton rowCount={4} />
       </>
     );
   }

@@ -5,6 +5,7 @@ import Chip from '../../components/buttons/Chip';
 import ErrorState from '../../components/ErrorState';
 import SearchField from '../../components/inputs/SearchField';
 import Page from '../../components/layout/Page';
+import ListSkeleton from '../../components/ListSkeleton';
 import Skeleton from '../../components/Skeleton';
 import StateView from '../../components/StateView';
 import {getTranslation} from '../../logic/localization/localization';
@@ -99,8 +100,7 @@ function LibraryState({status, error, retry}) {
   return (
     <>
       <Skeleton height={48} radius={radii.control} />
-      <Skeleton height={392} />
-      <Skeleton height={110} />
+      <ListSkeleton rowCount={5} hasCovers />
     </>
   );
 }

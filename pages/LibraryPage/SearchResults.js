@@ -7,7 +7,7 @@ import CardSegment from '../../components/layout/CardSegment';
 import Divider from '../../components/layout/Divider';
 import ListRow from '../../components/layout/ListRow';
 import Notice from '../../components/Notice';
-import Skeleton from '../../components/Skeleton';
+import ListSkeleton from '../../components/ListSkeleton';
 import StateView from '../../components/StateView';
 import {selectBook} from '../../data/catalog/selectors';
 import {selectCompletionsByUnitKey} from '../../data/completions/selectors';
@@ -39,7 +39,7 @@ export default function SearchResults({query}) {
       ListEmptyComponent={
         status === 'loading' ? (
           <View style={styles.skeleton}>
-            <Skeleton height={200} />
+            <ListSkeleton rowCount={3} hasCovers />
           </View>
         ) : (
           <StateView

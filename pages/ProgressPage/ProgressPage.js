@@ -1,6 +1,6 @@
 import ErrorState from '../../components/ErrorState';
 import Page from '../../components/layout/Page';
-import Skeleton from '../../components/Skeleton';
+import ListSkeleton from '../../components/ListSkeleton';
 import {getTranslation} from '../../logic/localization/localization';
 import AchievementGrid from './AchievementGrid';
 import BookProgressList from './BookProgressList';
@@ -30,7 +30,7 @@ export default function ProgressPage() {
             onRetry={page.retry}
           />
         ) : (
-          <Skeleton height={128} />
+          <ListSkeleton rowCount={2} />
         ))}
       {page.selectedDate && (
         <DaySheet

@@ -2,7 +2,6 @@ import IconButton from '../../components/buttons/IconButton';
 import ListRow from '../../components/layout/ListRow';
 import {useCore, useStore} from '../../data/store/context';
 import {formatLastSync} from '../../logic/accountText';
-import {formatNumber} from '../../logic/format';
 import {getTranslation} from '../../logic/localization/localization';
 
 const ICONS = {
@@ -47,7 +46,6 @@ export default function SyncRow() {
       color={status === 'failed' ? 'error' : undefined}
       title={getTranslation(`account.sync.${status}`, {
         count,
-        formattedCount: formatNumber(count),
       })}
       subtitle={getLastSyncText()}
       endElement={

@@ -61,11 +61,7 @@ export default function FeaturedUnit({
             {unit.title}
           </Title>
           <View style={styles.details}>
-            {details ? (
-              <Caption color={secondary}>
-                {lessonState ? `${details} ·` : details}
-              </Caption>
-            ) : null}
+            {details ? <Caption color={secondary}>{details}</Caption> : null}
             {lessonState && (
               <View style={styles.state}>
                 <Icon
@@ -152,7 +148,7 @@ const styles = StyleSheet.create({
     minHeight: 20,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
   state: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},

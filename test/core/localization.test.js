@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import {getTranslation} from '../../logic/localization/localization';
+
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const STRINGS_DIRECTORY = path.join(ROOT_DIRECTORY, 'logic/localization/he');
 const SOURCE_DIRECTORIES = [
@@ -86,4 +88,12 @@ test('no text has Latin letters or ASCII quotation marks', () => {
   expect(
     texts.filter((text) => /[a-z'"]/i.test(text.replace(/%\{\w+\}/g, ''))),
   ).toEqual([]);
+});
+
+test.each([
+  [1, 'שיעור אחד'],
+  [2, 'שני שיעורים'],
+  [1018, '1,018 שיעורים'],
+])('a count of %i lessons reads "%s"', (count, expectedText) => {
+  expect(getTranslation('common.lessons', {count})).toBe(expectedText);
 });
