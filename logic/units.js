@@ -41,3 +41,8 @@ export function createUnit(branch, leaf) {
     isListed: branch.is_listed,
   };
 }
+
+/** Keeps a title's last two words, such as "פרק י״ב", on one line. For display only. */
+export function preventLoneNumeral(title) {
+  return title.replace(/(פרק|סימן|תורה|רמז|חלק) (?=\S+$)/, '$1\u00A0');
+}

@@ -97,7 +97,7 @@ test('a long streak and a long backlog', async ({app, page}) => {
   await app.launch();
   await saveStudyHistory(app, {dayCount: 400});
   await followSchedule(app, 'daf_yomi', {started_at: '2027-01-01'});
-  await followSelfPaced(app, 'tanya/likutei-amarim/12');
+  await followSelfPaced(app, MISHNAH_UNIT_KEY);
   await pauseTodayLesson(app);
   await capture(page, 'streak', 'today.backlog');
 

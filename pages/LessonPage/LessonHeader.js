@@ -5,6 +5,7 @@ import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/Icon';
 import {Caption, Heading} from '../../components/text/Text';
 import {getTranslation} from '../../logic/localization/localization';
+import {preventLoneNumeral} from '../../logic/units';
 import {MIN_TOUCH_SIZE, spacing} from '../../styles/tokens';
 
 const MAX_FONT_SCALE = 1.4;
@@ -35,7 +36,7 @@ export default function LessonHeader({
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.title}>
-              {unit.title}
+              {preventLoneNumeral(unit.title)}
             </Heading>
             <IconButton
               testID="lesson.share"

@@ -32,19 +32,21 @@ export default function BacklogSection({today}) {
         <SectionTitle style={styles.title}>
           {getTranslation('today.backlog.title', {lessons})}
         </SectionTitle>
-        <Chip
-          testID="today.backlog.playOldest"
-          icon="play"
-          label={getTranslation('today.backlog.playOldest')}
-          aria-label={getTranslation('today.backlog.playOldestLabel', {
-            unit: oldestUnit.title,
-          })}
-          onPress={() =>
-            playback.playUnit(oldestUnit.key, {
-              edition: tracks.getEdition(oldestUnit.bookKey),
-            })
-          }
-        />
+        {backlog.length > 1 && (
+          <Chip
+            testID="today.backlog.playOldest"
+            icon="play"
+            label={getTranslation('today.backlog.playOldest')}
+            aria-label={getTranslation('today.backlog.playOldestLabel', {
+              unit: oldestUnit.title,
+            })}
+            onPress={() =>
+              playback.playUnit(oldestUnit.key, {
+                edition: tracks.getEdition(oldestUnit.bookKey),
+              })
+            }
+          />
+        )}
       </View>
       <Card isList>
         {backlog.slice(0, rowCount).map(({unit, date}) => (
@@ -86,7 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  title: {marginTop: 0},
+  title: {marginTop: 0, paddingVertical: spacing.xs},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

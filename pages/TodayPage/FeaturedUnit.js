@@ -5,6 +5,7 @@ import IconButton from '../../components/buttons/IconButton';
 import Icon from '../../components/Icon';
 import {Caption, Heading, PageTitle} from '../../components/text/Text';
 import {getTranslation} from '../../logic/localization/localization';
+import {preventLoneNumeral} from '../../logic/units';
 import {spacing} from '../../styles/tokens';
 import {FEATURED_COLORS} from './cardColors';
 import CoverButton from './CoverButton';
@@ -58,7 +59,7 @@ export default function FeaturedUnit({
             {overline}
           </Caption>
           <Title testID="today.card.title" color={text}>
-            {unit.title}
+            {preventLoneNumeral(unit.title)}
           </Title>
           <View style={styles.details}>
             {details ? <Caption color={secondary}>{details}</Caption> : null}

@@ -4,6 +4,7 @@ import IconButton from '../../components/buttons/IconButton';
 import Touchable from '../../components/buttons/Touchable';
 import {Caption, NameText} from '../../components/text/Text';
 import {getTranslation} from '../../logic/localization/localization';
+import {preventLoneNumeral} from '../../logic/units';
 import {MIN_TOUCH_SIZE, spacing} from '../../styles/tokens';
 import {SURFACE_COLORS} from './cardColors';
 import {formatLessonLength, getLessonState, joinDetails} from './unitDetails';
@@ -58,7 +59,7 @@ export default function UnitRow({
     <>
       {overline ? <Caption color={colors.secondary}>{overline}</Caption> : null}
       <NameText testID={`${testID}.title`} color={colors.text}>
-        {unit.title}
+        {preventLoneNumeral(unit.title)}
       </NameText>
       {details ? <Caption color={colors.secondary}>{details}</Caption> : null}
     </>
