@@ -29,14 +29,19 @@ def connect_to_maintenance_database() -> psycopg.Connection[Any]:
         raise SystemExit(str(create_database_error(error))) from None
 
 
-@commands.command("create")
-def create_database() -> None:
-    """Create the database unless it exists, then apply the migrations."""
+def create_empty_database() -> None:
+    """An existing database is left unchanged."""
     name = str(get_database_url().database)
     with connect_to_maintenance_database() as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(sql.Identifier(name)))
+
+
+@commands.command("create")
+def create_database() -> None:
+    """Create the database unless it exists, then apply the migrations."""
+    create_empty_database()
     upgrade_database()
 
 

@@ -58,7 +58,7 @@ def import_lessons(
     edition: Edition = "standard",
     is_dry_run: Annotated[bool, typer.Option("--dry-run", help="Check the files only.")] = False,
     should_publish: Annotated[
-        bool, typer.Option("--publish", help="Publish the lessons that have both files.")
+        bool, typer.Option("--publish", help="Publish the drafts that have both files.")
     ] = False,
 ) -> None:
     """Import the MP3, M4A and PDF files under DIRECTORY. Exits with 1 if any is rejected."""

@@ -97,6 +97,9 @@ class DirectoryImport:
         return "replaced" if stored_file else "added"
 
     async def publish(self, unit_keys: Collection[str]) -> PublicationResult:
+        """Publish the drafts of `unit_keys`. A lesson that an editor scheduled keeps its time."""
+        is_imported = equals_any(Unit.key, unit_keys) & (Lesson.edition == self.edition)
         async with open_transaction() as session:
-            condition = equals_any(Unit.key, unit_keys) & (Lesson.edition == self.edition)
-            return await publish_lessons(AuditLog(session, None), condition)
+            return await publish_lessons(
+                AuditLog(session, None), is_imported & Lesson.published_at.is_(None)
+            )

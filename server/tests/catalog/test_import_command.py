@@ -85,6 +85,18 @@ async def test_dry_run_stores_nothing(session, source_directory, media_directory
     assert not media_directory.exists()
 
 
+async def test_publishing_keeps_the_time_that_an_editor_scheduled(editor_client, source_directory):
+    await import_directory(source_directory)
+    selection = {"filter": {}, "publish_at": "2099-01-01T06:00:00Z"}
+    await editor_client.post("/admin/lessons/publish", json=selection)
+
+    directory_import = await DirectoryImport.prepare(source_directory, "bavli", "standard")
+    await directory_import.publish(["bavli/berakhot/2"])
+
+    [lesson] = (await editor_client.get("/admin/lessons")).json()["items"]
+    assert lesson["status"] == "scheduled"
+
+
 async def test_unknown_book_is_named(source_directory):
     with pytest.raises(ApiError, match="Book talmud does not exist"):
         await DirectoryImport.prepare(source_directory, "talmud", "standard")

@@ -74,26 +74,25 @@ class FileMatchItem(BaseModel):
     stored: StoredFileItem | None
 
 
+def create_stored_file_item(file: StoredFile) -> StoredFileItem:
+    return StoredFileItem(
+        sha256=get_path_hash(file.path), byte_count=file.byte_count, is_published=file.is_published
+    )
+
+
 def create_match_item(
     match: FileMatch, stored_files: dict[tuple[str, MediaKind], StoredFile]
 ) -> FileMatchItem:
-    stored_file = (
-        stored_files.get((match.leaf.key, match.kind)) if match.leaf and match.kind else None
-    )
-    candidates = [] if match.leaf else match.candidates[:MAX_CANDIDATE_COUNT]
+    leaf = match.leaf
+    stored_file = stored_files.get((leaf.key, match.kind)) if leaf and match.kind else None
+    candidates = [] if leaf else match.candidates[:MAX_CANDIDATE_COUNT]
     return FileMatchItem(
         file_name=match.file_name,
         status=match.status,
         kind=match.kind,
-        unit=MatchedUnit.model_validate(match.leaf) if match.leaf else None,
-        candidates=[MatchedUnit.model_validate(leaf) for leaf in candidates],
-        stored=StoredFileItem(
-            sha256=get_path_hash(stored_file.path),
-            byte_count=stored_file.byte_count,
-            is_published=stored_file.is_published,
-        )
-        if stored_file
-        else None,
+        unit=MatchedUnit.model_validate(leaf) if leaf else None,
+        candidates=[MatchedUnit.model_validate(candidate) for candidate in candidates],
+        stored=create_stored_file_item(stored_file) if stored_file else None,
     )
 
 
