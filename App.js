@@ -11,14 +11,15 @@ import RecoveryView from './components/RecoveryView';
 import {ThemeProvider, useTheme} from './components/theme';
 import {CoreContext, useCore, useStore} from './data/store/context';
 import RootNavigator from './navigation/RootNavigator';
+import {useDeepLinks} from './navigation/useDeepLinks';
 
 /** `core` comes from `createCore(services)`, and outlives the views. */
-export default function App({core, ...navigatorProps}) {
+export default function App({core, ...contentProps}) {
   return (
     <CoreContext value={core}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <AppContent navigatorProps={navigatorProps} />
+          <AppContent {...contentProps} />
         </ThemeProvider>
       </SafeAreaProvider>
     </CoreContext>
@@ -30,12 +31,14 @@ function startCore(core) {
   core.start().catch(console.warn);
 }
 
-function AppContent({navigatorProps}) {
+function AppContent({initialUrl, navigatorOptions}) {
   const core = useCore();
   const {colors, isDark} = useTheme();
   const status = useStore((state) => state.app.status);
 
   useEffect(() => startCore(core), [core]);
+  // Outside the error boundary, so that a recovery does not reopen the launch link.
+  useDeepLinks(initialUrl);
 
   return (
     <GestureHandlerRootView
@@ -44,7 +47,7 @@ function AppContent({navigatorProps}) {
       {status === 'error' && <RecoveryView onRetry={() => startCore(core)} />}
       {status === 'ready' && (
         <ErrorBoundary onRecover={core.recovery.recover}>
-          <RootNavigator {...navigatorProps} />
+          <RootNavigator navigatorOptions={navigatorOptions} />
         </ErrorBoundary>
       )}
     </GestureHandlerRootView>

@@ -13,7 +13,6 @@ import {useTheme} from '../components/theme';
 import {getTranslation} from '../logic/localization/localization';
 import LessonPage from '../pages/LessonPage/LessonPage';
 import Tabs from './Tabs';
-import {useDeepLinks} from './useDeepLinks';
 import {usePageRequests} from './usePageRequests';
 
 const Stack = createStackNavigator();
@@ -36,11 +35,10 @@ function useNavigationTheme() {
 }
 
 /** `navigatorOptions` are passed as props to every navigator. */
-export default function RootNavigator({initialUrl, navigatorOptions}) {
+export default function RootNavigator({navigatorOptions}) {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const lessonAnimation = useReducedMotion() ? 'none' : 'slide_from_bottom';
-  useDeepLinks(initialUrl);
   usePageRequests(navigationRef, isReady);
 
   return (

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
@@ -39,11 +40,19 @@ function OpenSheet({
   const styles = useThemedStyles(createStyles);
   const sheetRef = useRef(null);
   const {height} = useWindowDimensions();
+  const isPageFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     sheetRef.current.show();
   }, []);
+
+  // A link or a reminder can open another page, which the sheet's modal would cover.
+  useEffect(() => {
+    if (!isPageFocused) {
+      onClose();
+    }
+  }, [isPageFocused, onClose]);
 
   return (
     <ActionSheet

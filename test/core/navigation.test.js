@@ -99,3 +99,18 @@ test('the link that launched the app opens its lesson', async () => {
 
   expect(screen.getByRole('heading', {name: 'ברכות י״ב'})).toBeOnTheScreen();
 });
+
+test('an open sheet closes when another page opens', async () => {
+  const core = await createTestCore();
+  await renderApp(core, 'Settings');
+  await runAndFlush(() =>
+    fireEvent.press(screen.getByRole('button', {name: /מגבלת אחסון/})),
+  );
+  expect(screen.getByTestId('sheet.close')).toBeOnTheScreen();
+
+  await runAndFlush(() => core.pageRequests.open('Today'));
+
+  expect(
+    screen.queryByTestId('sheet.close', {includeHiddenElements: true}),
+  ).toBeNull();
+});
