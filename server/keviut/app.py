@@ -1,5 +1,6 @@
 """The ASGI application: `uvicorn keviut.app:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -31,6 +32,8 @@ from keviut.media.router import router as media_router
 from keviut.openapi import Api
 from keviut.progress.router import router as progress_router
 from keviut.settings import ConfigurationError, get_settings
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = structlog.get_logger()
 
@@ -84,6 +87,13 @@ def create_api() -> FastAPI:
     return app
 
 
+def tune_garbage_collector() -> None:
+    """Skip the objects that imports created, and let most requests end before a collection."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 def create_app() -> FastAPI:
     try:
         settings = get_settings()
@@ -108,4 +118,5 @@ def create_app() -> FastAPI:
             expose_headers=["*"],
         )
     app.add_middleware(RequestLogMiddleware)
+    tune_garbage_collector()
     return app
