@@ -26,12 +26,16 @@ const BY_SKELETON = {
   isEqual: (term, word) => word.skeleton === term.skeleton,
 };
 
+function hasMatchingWord(name, terms, isPrefix) {
+  return name.some((word) => terms.some((term) => isPrefix(term, word)));
+}
+
 /**
  * Returns the rank of `name` for `terms`, or null. Each term must match a
  * distinct word of the name or one of `contextTerms` (the ancestors' names).
  */
 function rankName(name, contextTerms, terms, {isPrefix, isEqual}) {
-  if (!name.some((word) => terms.some((term) => isPrefix(term, word)))) {
+  if (!hasMatchingWord(name, terms, isPrefix)) {
     return null;
   }
   const unmatchedWords = [...name];
@@ -139,8 +143,14 @@ function listReadings(terms) {
 }
 
 function findMatches(index, terms, comparison) {
+  // Every reading is a subset of `terms`, so the whole index is scanned only once.
+  const candidates = index.filter((entry) =>
+    entry.names.some((name) =>
+      hasMatchingWord(name, terms, comparison.isPrefix),
+    ),
+  );
   for (const reading of listReadings(terms)) {
-    const matches = matchTerms(index, reading, comparison);
+    const matches = matchTerms(candidates, reading, comparison);
     if (matches.length > 0) {
       const isChapter = reading.some((term) => term.isChapter);
       return isChapter
