@@ -55,7 +55,16 @@ def create_postgresql(directory: Path) -> ServerProcess:
         configuration.write((DEPLOY_DIRECTORY / "postgresql.conf").read_text())
 
     port = str(find_free_port())
-    probe = [bin_directory / "pg_isready", "--quiet", "-h", HOST, "-p", port, "-U", "postgres"]
+    probe: list[str | Path] = [
+        bin_directory / "pg_isready",
+        "--quiet",
+        "-h",
+        HOST,
+        "-p",
+        port,
+        "-U",
+        "postgres",
+    ]
     return ServerProcess(
         url=f"postgresql://postgres@{HOST}:{port}",
         command=[

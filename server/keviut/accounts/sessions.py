@@ -67,7 +67,7 @@ async def is_account_deleted(user_key: UUID) -> bool:
 async def fetch_identities(session_ids: list[UUID]) -> dict[tuple[UUID, UUID], Identity]:
     """Return the existing sessions' identities by user key and session id."""
     rows = await execute_autocommit(SELECT_IDENTITIES, {"session_ids": session_ids})
-    return {(row.user_key, row.session_id): Identity(*row) for row in rows}
+    return {(row.user_key, row.session_id): Identity(**row._asdict()) for row in rows}
 
 
 identity_query = SharedQuery(fetch_identities)

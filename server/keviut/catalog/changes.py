@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from keviut.catalog.models import Book, CatalogState, Lesson, create_version
-from keviut.live import publish_after_commit
+from keviut.live.events import publish_after_commit
 
 CATALOG_STATE_ID = 1
 CATALOG_LOCK_KEY = 1_000_001

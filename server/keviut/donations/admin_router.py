@@ -21,7 +21,7 @@ from keviut.donations.models import Dedication
 from keviut.donations.service import expire_pending_donations
 from keviut.errors import ApiError
 from keviut.israel_time import ISRAEL_TIME_ZONE, get_israel_date, list_recent_dates
-from keviut.live import publish_after_commit
+from keviut.live.events import publish_after_commit
 from keviut.lookups import get_or_raise
 
 EXPORT_BATCH_SIZE = 500

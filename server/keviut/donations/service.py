@@ -14,7 +14,7 @@ from keviut.donations.models import Dedication
 from keviut.donations.schemas import DonationCreate
 from keviut.errors import ApiError
 from keviut.israel_time import get_israel_date
-from keviut.live import publish_after_commit
+from keviut.live.events import publish_after_commit
 from keviut.settings import get_settings
 
 CONFIRMATION_TIMEOUT = timedelta(minutes=30)

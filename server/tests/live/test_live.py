@@ -11,8 +11,7 @@ from websockets.exceptions import ConnectionClosed
 
 from keviut.app import create_api
 from keviut.database import open_transaction
-from keviut.live import publish_after_commit
-from keviut.live.events import Event, get_channel_name, publish_event
+from keviut.live.events import Event, get_channel_name, publish_after_commit, publish_event
 from keviut.live.hub import Hub, Subscriber
 from keviut.redis_client import get_redis
 from tests.progress.records import create_completion

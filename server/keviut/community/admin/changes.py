@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from keviut.admin.audit import AuditLog
-from keviut.live import publish_after_commit
+from keviut.live.events import publish_after_commit
 
 
 def record_change(
