@@ -1,7 +1,7 @@
 // The sync load of server/fault_tests: the app's own controllers, on a real API.
 // Usage: node runDevices.js API_URL MAIL_URL ACCOUNT_COUNT
 // Prints one JSON event per line. The end of standard input stops the writes.
-require('@babel/register')({cache: false});
+require('@babel/register');
 const {randomUUID} = require('node:crypto');
 const {once} = require('node:events');
 const {setTimeout: sleep} = require('node:timers/promises');
