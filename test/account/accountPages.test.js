@@ -62,7 +62,7 @@ describe('sign-in', () => {
   });
 
   test.each([
-    ['', /הקלידו את כתובת/],
+    ['', /כתבו את כתובת/],
     ['learner@example', /אינה תקינה/],
   ])(
     'the address "%s" shows an error and sends nothing',

@@ -1,4 +1,5 @@
 import {selectCompletionsByDate} from '../../data/completions/selectors';
+import {createCore} from '../../data/createCore';
 import {POSITION_UPLOAD_DELAY_MS} from '../../data/sync/syncController';
 import {HttpError} from '../fakes/server';
 import {flushAsyncWork, restartTestCore} from '../support/createTestCore';
@@ -265,4 +266,20 @@ test('a sync does not move the playing lesson', async () => {
     status: 'playing',
     positionSeconds,
   });
+});
+
+test('a background refresh that launches the app uploads the unsent records', async () => {
+  const core = await launchSignedInDevice(backend);
+  await setOnline(core, false);
+  await saveRecords(core, 'completions', createCompletion());
+  core.stop();
+  core.services.appState.setForeground(false);
+  core.services.network.setState({isOnline: true});
+  const headlessCore = createCore(core.services);
+
+  await headlessCore.start();
+  await headlessCore.backgroundRefresh.run();
+  headlessCore.stop();
+
+  expect(backend.getRecords(EMAIL, 'completions')).toHaveLength(1);
 });
