@@ -104,7 +104,7 @@ test('an open sheet closes when another page opens', async () => {
   const core = await createTestCore();
   await renderApp(core, 'Settings');
   await runAndFlush(() =>
-    fireEvent.press(screen.getByRole('button', {name: /מגבלת אחסון/})),
+    fireEvent.press(screen.getByTestId('settings.storageLimit')),
   );
   expect(screen.getByTestId('sheet.close')).toBeOnTheScreen();
 
