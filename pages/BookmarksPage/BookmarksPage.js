@@ -11,6 +11,9 @@ import BookmarkEditSheet from './BookmarkEditSheet';
 import LessonBookmarksCard from './LessonBookmarksCard';
 import {useBookmarksPage} from './useBookmarksPage';
 
+// A screenful of rows in one layout pass, instead of a pass for every two.
+const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 5};
+
 export default function BookmarksPage() {
   const page = useBookmarksPage();
 
@@ -22,6 +25,7 @@ export default function BookmarksPage() {
       isScrollable={false}>
       {page.groups.length > 0 ? (
         <FlashList
+          overrideProps={FIRST_DRAW_OPTIONS}
           data={page.groups}
           keyExtractor={([bookmark]) => bookmark.lesson_id}
           renderItem={({item}) => (

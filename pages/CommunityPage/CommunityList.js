@@ -11,6 +11,9 @@ import {useCore, useStore} from '../../data/store/context';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 
+// A screenful of rows in one layout pass, instead of a pass for every two.
+const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 5};
+
 /**
  * The list `name` of state.community, with its loading, empty and error states.
  * `items` are the ones to show; `noMatchElement` replaces them when all are filtered out.
@@ -57,6 +60,7 @@ export default function CommunityList({
   }
   return (
     <FlashList
+      overrideProps={FIRST_DRAW_OPTIONS}
       key={orderKey}
       testID={`community.${name}`}
       data={items}

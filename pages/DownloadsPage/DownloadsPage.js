@@ -12,6 +12,9 @@ import DownloadRow from './DownloadRow';
 import StorageCard from './StorageCard';
 import {useDownloadsPage} from './useDownloadsPage';
 
+// A screenful of rows in one layout pass, instead of a pass for every two.
+const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 7};
+
 export default function DownloadsPage() {
   const page = useDownloadsPage();
   const hasItems = page.items.length > 0;
@@ -44,6 +47,7 @@ function DownloadList({page}) {
 
   return (
     <FlashList
+      overrideProps={FIRST_DRAW_OPTIONS}
       data={items}
       extraData={isEditing}
       keyExtractor={(item) => item.id}

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useReducer, useState} from 'react';
 
+import {selectUnit} from '../../data/catalog/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {getParentKey} from '../../logic/units';
 
@@ -9,8 +10,10 @@ import {getParentKey} from '../../logic/units';
  * a download finishes or the catalog changes.
  */
 export function useLessonContent(unitKey, edition) {
-  const {catalog, playback} = useCore();
-  const [unit, setUnit] = useState(undefined);
+  const {store, catalog, playback} = useCore();
+  const [unit, setUnit] = useState(
+    () => selectUnit(store.getState(), unitKey) ?? undefined,
+  );
   const [adjacentUnits, setAdjacentUnits] = useState({});
   const [{content, error}, setResult] = useState({});
   const [attempt, startAttempt] = useReducer((count) => count + 1, 0);
