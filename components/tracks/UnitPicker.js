@@ -60,6 +60,7 @@ export default function UnitPicker({
             variant={leaf.key === selectedUnitKey ? 'filled' : 'tonal'}
             label={getShortLabel(leaf)}
             onPress={() => onSelect(leaf.key)}
+            maxFontSizeMultiplier={1.4}
             style={styles.leaf}
           />
         ))}

@@ -1,5 +1,7 @@
+const {setSafeAreaInsets} = require('./browser');
+
 /** Drives the preview in `page` as one phone with its own storage. */
-function createDevice(page, previewUrl) {
+function createDevice(page, previewUrl, {safeAreaInsets} = {}) {
   const context = page.context();
   let assetRoute = null;
   const isPreviewAsset = (url) =>
@@ -43,6 +45,10 @@ function createDevice(page, previewUrl) {
     /** Opens the app. By default it also waits for the catalog. */
     async launch({waitForCatalog = true} = {}) {
       await loadApp(() => page.goto(previewUrl));
+      // A DevTools session attached before navigation would reset navigator.onLine.
+      if (safeAreaInsets) {
+        await setSafeAreaInsets(page, safeAreaInsets);
+      }
       if (waitForCatalog) {
         await page.waitForFunction(
           () =>

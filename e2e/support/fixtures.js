@@ -1,6 +1,6 @@
 const {test: base, expect} = require('@playwright/test');
 const {startWebApp} = require('../../dev/stack/webApp');
-const {setSafeAreaInsets, shiftClock} = require('./browser');
+const {shiftClock} = require('./browser');
 const {createDevice} = require('./device');
 const {randomInt} = require('node:crypto');
 
@@ -33,7 +33,7 @@ const test = base.extend({
     ({}, use) => use(JSON.parse(process.env.E2E_STACK)),
     {scope: 'worker'},
   ],
-  safeAreaInsets: [{}, {option: true}],
+  safeAreaInsets: [null, {option: true}],
   previewUrl: createWebAppFixture('preview'),
   consoleUrl: createWebAppFixture('console'),
 
@@ -50,10 +50,8 @@ const test = base.extend({
   },
 
   /** The phone that `page` shows. Call `app.launch()` first. */
-  app: async ({page, previewUrl, safeAreaInsets}, use) => {
-    await setSafeAreaInsets(page, safeAreaInsets);
-    await use(createDevice(page, previewUrl));
-  },
+  app: ({page, previewUrl, safeAreaInsets}, use) =>
+    use(createDevice(page, previewUrl, {safeAreaInsets})),
 
   /** A second phone, with separate storage. */
   secondApp: async ({browser, previewUrl, stack, pageErrors}, use) => {

@@ -13,6 +13,7 @@ import {Caption, NameText} from '../../components/text/Text';
 import {useThemedStyles} from '../../components/theme';
 import {useIsLargeText} from '../../components/useIsLargeText';
 import {getTranslation} from '../../logic/localization/localization';
+import {preventLoneNumeral} from '../../logic/units';
 import {radii, spacing} from '../../styles/tokens';
 import {useDownloadRow} from './useDownloadRow';
 
@@ -42,7 +43,7 @@ export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
           onAccessibilityAction={row.removeItem}
           onPress={row.openLesson}
           style={styles.texts}>
-          <NameText>{title}</NameText>
+          <NameText>{preventLoneNumeral(title)}</NameText>
           {status.name === 'downloading' ? (
             <ProgressBar progress={status.percent / 100} style={styles.bar} />
           ) : (
