@@ -12,9 +12,14 @@ class BodyLimitMiddleware:
     """Starlette's body limit, with its plain-text 413 replaced by the API's error shape."""
 
     def __init__(self, app: ASGIApp) -> None:
-        self.app = RequestBodyLimitMiddleware(app, DEFAULT_MAX_BODY_BYTES)
+        self.app = app
+        self.limited_app = RequestBodyLimitMiddleware(app, DEFAULT_MAX_BODY_BYTES)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        # No GET operation reads a body.
+        if scope.get("method") == "GET":
+            await self.app(scope, receive, send)
+            return
         is_rejected = False
 
         async def send_or_replace(message: Message) -> None:
@@ -26,4 +31,4 @@ class BodyLimitMiddleware:
             elif not is_rejected:
                 await send(message)
 
-        await self.app(scope, receive, send_or_replace)
+        await self.limited_app(scope, receive, send_or_replace)

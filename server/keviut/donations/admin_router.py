@@ -102,7 +102,7 @@ async def export_dedications(
     dedications = await session.stream_scalars(
         statement.order_by(Dedication.created_at).execution_options(yield_per=EXPORT_BATCH_SIZE)
     )
-    content = await render_csv(dedications)
+    content = await render_csv(dedications.partitions())
     audit.record("export", "dedications")
     disposition = f'attachment; filename="dedications-{get_israel_date()}.csv"'
     return Response(content, media_type="text/csv", headers={"Content-Disposition": disposition})

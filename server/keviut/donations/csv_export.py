@@ -2,7 +2,7 @@
 
 import csv
 import io
-from collections.abc import AsyncIterable, Callable
+from collections.abc import AsyncIterable, Callable, Iterable
 from datetime import datetime
 
 from keviut.donations.models import Dedication
@@ -48,11 +48,12 @@ def format_cell(value: object) -> str:
             return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
 
 
-async def render_csv(dedications: AsyncIterable[Dedication]) -> bytes:
+async def render_csv(batches: AsyncIterable[Iterable[Dedication]]) -> bytes:
     output = io.StringIO()
     writer = csv.writer(output)
     writer.writerow(GETTERS_BY_HEADER)
-    async for row in dedications:
-        writer.writerow(format_cell(get_value(row)) for get_value in GETTERS_BY_HEADER.values())
+    async for batch in batches:
+        for row in batch:
+            writer.writerow(format_cell(get_value(row)) for get_value in GETTERS_BY_HEADER.values())
     # Without a byte-order mark, Excel decodes the file with the system code page.
     return output.getvalue().encode("utf-8-sig")
