@@ -25,7 +25,11 @@ function createPathsByColor(weeks) {
   weeks.forEach((week, weekIndex) =>
     week.forEach((day, weekday) => {
       const color = getDayColor(day);
-      pathsByColor.set(color, (pathsByColor.get(color) ?? '') + createCellPath(day, weekIndex, weekday));
+      pathsByColor.set(
+        color,
+        (pathsByColor.get(color) ?? '') +
+          createCellPath(day, weekIndex, weekday),
+      );
     }),
   );
   return pathsByColor;
@@ -48,7 +52,12 @@ function listMonths(weeks) {
  * Half a year as one control, because its cells are smaller than a finger. A
  * touch selects the nearest day; a screen reader or keyboard selects the last.
  */
-export default function HeatmapBlock({weeks, hasToday = false, onSelectDate, testID}) {
+export default function HeatmapBlock({
+  weeks,
+  hasToday = false,
+  onSelectDate,
+  testID,
+}) {
   const {colors} = useTheme();
   const widthRef = useRef(BLOCK_WIDTH);
   const touchedDayRef = useRef(null);
@@ -57,7 +66,9 @@ export default function HeatmapBlock({weeks, hasToday = false, onSelectDate, tes
 
   function recordTouch({nativeEvent}) {
     touchedDayRef.current =
-      nativeEvent.locationX === undefined ? null : findDayAt(weeks, nativeEvent, widthRef.current);
+      nativeEvent.locationX === undefined
+        ? null
+        : findDayAt(weeks, nativeEvent, widthRef.current);
   }
 
   function selectDay() {
@@ -72,7 +83,7 @@ export default function HeatmapBlock({weeks, hasToday = false, onSelectDate, tes
         aria-label={getTranslation('progress.heatmap.label', {
           first: formatHebrewDate(days[0].date),
           last: formatHebrewDate(lastDay.date),
-          studiedCount: days.filter(day => day.level > 0).length,
+          studiedCount: days.filter((day) => day.level > 0).length,
         })}
         onLayout={({nativeEvent}) => {
           widthRef.current = nativeEvent.layout.width;
@@ -80,21 +91,30 @@ export default function HeatmapBlock({weeks, hasToday = false, onSelectDate, tes
         onPressIn={recordTouch}
         onPress={selectDay}>
         <View style={styles.grid}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${BLOCK_WIDTH} ${BLOCK_HEIGHT}`}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${BLOCK_WIDTH} ${BLOCK_HEIGHT}`}>
             {[...createPathsByColor(weeks)].map(([color, path]) => (
               <Path
                 key={color}
                 testID={`${testID}.${color}`}
                 d={path}
                 fill={colors[color]}
-                stroke={color === 'accentContainer' ? colors.accentBright : 'none'}
+                stroke={
+                  color === 'accentContainer' ? colors.accentBright : 'none'
+                }
                 strokeOpacity={0.5}
                 strokeWidth={0.6}
               />
             ))}
             {hasToday && (
               <Path
-                d={createCellPath(lastDay, weeks.length - 1, weeks[weeks.length - 1].length - 1)}
+                d={createCellPath(
+                  lastDay,
+                  weeks.length - 1,
+                  weeks[weeks.length - 1].length - 1,
+                )}
                 fill="none"
                 stroke={colors.accent}
                 strokeWidth={1.5}
@@ -105,9 +125,15 @@ export default function HeatmapBlock({weeks, hasToday = false, onSelectDate, tes
       </Touchable>
       <View aria-hidden style={styles.months}>
         {listMonths(weeks).map(({name, weekCount}) => (
-          <View key={name} style={{width: `${(100 * weekCount) / COLUMN_COUNT}%`}}>
+          <View
+            key={name}
+            style={{width: `${(100 * weekCount) / COLUMN_COUNT}%`}}>
             {weekCount >= MIN_LABEL_WEEK_COUNT && (
-              <Caption isCentered numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.month}>
+              <Caption
+                isCentered
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.month}>
                 {name}
               </Caption>
             )}

@@ -1,7 +1,6 @@
 import clock from '../../adapters/clock';
 
 jest.mock('react-native-localize', () => ({
-  
   getTimeZone: () => 'Asia/Jerusalem',
 }));
 
@@ -12,5 +11,5 @@ test('the UTC offset is positive east of Greenwich', () => {
 });
 
 test("the time zone is the system's", () => {
-expect(clock.getTimeZone()).toBe('Asia/Jerusalem');
+  expect(clock.getTimeZone()).toBe('Asia/Jerusalem');
 });

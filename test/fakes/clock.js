@@ -3,8 +3,13 @@ export default function createFakeClock() {
   let timeZone = 'Asia/Jerusalem';
 
   function getUtcOffsetMinutes(timestampMs) {
-    const text = new Date(timestampMs).toLocaleString('en-US', {timeZone, timeZoneName: 'longOffset'});
-    const [, sign = '+', hours = 0, minutes = 0] = text.match(/GMT([+-])?(\d\d)?:?(\d\d)?/);
+    const text = new Date(timestampMs).toLocaleString('en-US', {
+      timeZone,
+      timeZoneName: 'longOffset',
+    });
+    const [, sign = '+', hours = 0, minutes = 0] = text.match(
+      /GMT([+-])?(\d\d)?:?(\d\d)?/,
+    );
     return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
   }
 
@@ -12,7 +17,7 @@ export default function createFakeClock() {
     now: () => Date.now(),
     getUtcOffsetMinutes,
     getTimeZone: () => timeZone,
-    
+
     setTimeZone(name) {
       timeZone = name;
     },

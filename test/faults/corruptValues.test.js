@@ -49,15 +49,13 @@ function createMutationArbitrary(value) {
   if (!isContainer(value) || Object.keys(value).length === 0) {
     return replacement;
   }
-  const nestedMutation = fc
-    .constantFrom(...Object.keys(value))
-    .chain((key) =>
-      createMutationArbitrary(value[key]).map((child) =>
-        Object.assign(Array.isArray(value) ? [...value] : {...value}, {
-          [key]: child,
-        }),
-      ),
-    );
+  const nestedMutation = fc.constantFrom(...Object.keys(value)).chain((key) =>
+    createMutationArbitrary(value[key]).map((child) =>
+      Object.assign(Array.isArray(value) ? [...value] : {...value}, {
+        [key]: child,
+      }),
+    ),
+  );
   return fc.oneof(replacement, {arbitrary: nestedMutation, weight: 6});
 }
 

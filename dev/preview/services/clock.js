@@ -1,6 +1,6 @@
 export default {
   now: () => Date.now(),
-  getUtcOffsetMinutes: timestampMs => -new Date(timestampMs).getTimezoneOffset(),
+  getUtcOffsetMinutes: (timestampMs) =>
+    -new Date(timestampMs).getTimezoneOffset(),
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  
 };
