@@ -70,13 +70,16 @@ const checkedStatePlugin = {
 const scaledTextPlugin = {
   name: 'scaled-text',
   enforce: 'pre',
-  resolveId: {
-    filter: {id: /^react-native-web$/},
-    handler: (source, importer) =>
-      VIEW_DIRECTORIES.some((directory) => importer?.startsWith(directory))
-        ? resolvePath('./scaledText.js')
-        : null,
-  },
+  transform: (source, id) =>
+    VIEW_DIRECTORIES.some((directory) => id.startsWith(directory))
+      ? {
+          code: source.replace(
+            "from 'react-native'",
+            `from '${resolvePath('./scaledText.js')}'`,
+          ),
+          map: null,
+        }
+      : null,
 };
 
 const PLUGINS = [reactNativeSyntaxPlugin, checkedStatePlugin];
@@ -89,7 +92,7 @@ export default defineConfig(({mode}) => {
   return {
     root: resolvePath('.'),
     cacheDir: '../../node_modules/.cache/vite',
-    plugins: [...PLUGINS, scaledTextPlugin],
+    plugins: [scaledTextPlugin, ...PLUGINS],
     define,
     resolve: {
       alias: {'react-native': 'react-native-web'},
