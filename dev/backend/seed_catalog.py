@@ -1,5 +1,6 @@
 """Loads the real catalog and gives every leaf a published sample lesson."""
 
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -13,7 +14,7 @@ from keviut.admin.audit import AuditLog
 from keviut.catalog.lesson_files import attach_files
 from keviut.catalog.loader import load_catalog
 from keviut.catalog.models import Book, Lesson, Unit
-from keviut.catalog.publishing import publish_lessons
+from keviut.catalog.publishing import set_publication_time
 from keviut.catalog.service import fetch_book
 from keviut.media.files import MediaFile
 from keviut.media.storage import is_stored, store_file
@@ -59,4 +60,6 @@ async def seed_catalog(session: AsyncSession) -> None:
     (await fetch_book(session, "mishnah_berurah")).sponsor_text = SAMPLE_SPONSOR_TEXT
     with TemporaryDirectory() as directory:
         await attach_sample_lessons(session, Path(directory))
-    await publish_lessons(AuditLog(session, None), true())
+    # A test stack copies this data and starts its clock before the time of seeding.
+    published_at = datetime.now(UTC) - timedelta(days=1)
+    await set_publication_time(AuditLog(session, None), true(), published_at)
