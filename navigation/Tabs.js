@@ -54,7 +54,6 @@ const TabStack = memo(function TabStack({tabName, navigatorOptions}) {
   return (
     <View style={styles.fill}>
       <PauseWhileHidden>
-        {' '}
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
