@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import App from '../../App';
 import {createCore} from '../../data/createCore';
 import createServices from './createServices';
-import {setFontScale} from './scaledText';
+import {setFontScale} from './fontScale';
 
 // FlashList renders every row of a detached screen in a browser.
 const NAVIGATOR_OPTIONS = {detachInactiveScreens: false};

@@ -1,4 +1,6 @@
 // What a phone does by itself and the libraries' browser versions leave out.
+import {getComponentProp} from './componentProps';
+
 const HIDDEN_SCREEN_SELECTOR = '[aria-hidden="true"]:has([role="heading"])';
 const MAX_TAP_DISTANCE = 10;
 
@@ -20,7 +22,18 @@ function nameDialogs() {
   }
 }
 
+// react-native-web ignores `accessibilityState`, which the radio button library sets.
+function exposeCheckedStates() {
+  for (const radio of document.querySelectorAll('[role="radio"]')) {
+    const state = getComponentProp(radio, 'accessibilityState');
+    if (state) {
+      radio.ariaChecked = String(state.checked);
+    }
+  }
+}
+
 new MutationObserver(() => {
+  exposeCheckedStates();
   makeCoveredScreensInert();
   nameDialogs();
 }).observe(document.body, {

@@ -1,6 +1,6 @@
 import {transformAsync} from '@babel/core';
 import {fileURLToPath} from 'node:url';
-import {defineConfig, normalizePath, transformWithOxc} from 'vite';
+import {defineConfig, transformWithOxc} from 'vite';
 
 // Libraries publish their browser implementations as `.web.*` files.
 const EXTENSIONS = [
@@ -13,14 +13,6 @@ const WORKLET_PATTERN =
 // In a browser only the callers of these packages need compiled worklets.
 const WORKLET_RUNTIME_PATTERN =
   /node_modules.react-native-(reanimated|worklets)/;
-
-const VIEW_DIRECTORIES = ['components', 'navigation', 'pages'].map((name) =>
-  resolvePath(`../../${name}/`),
-);
-
-function resolvePath(relativePath) {
-  return normalizePath(fileURLToPath(new URL(relativePath, import.meta.url)));
-}
 
 /** Compiles JSX in `.js` files, and worklets, as Metro's Babel preset does. */
 const reactNativeSyntaxPlugin = {
@@ -50,49 +42,15 @@ const reactNativeSyntaxPlugin = {
   },
 };
 
-/** react-native-web ignores `accessibilityState`, which the radio buttons set. */
-const checkedStatePlugin = {
-  name: 'checked-state',
-  enforce: 'pre',
-  transform: {
-    filter: {id: /react-native-radio-buttons-group/},
-    handler: (source) => ({
-      code: source.replace(
-        /accessibilityState=\{\{ checked: (\w+)/,
-        'aria-checked={$1} $&',
-      ),
-      map: null,
-    }),
-  },
-};
-
-/** Gives the app's views a Text that follows the text size setting. */
-const scaledTextPlugin = {
-  name: 'scaled-text',
-  enforce: 'pre',
-  transform: (source, id) =>
-    VIEW_DIRECTORIES.some((directory) => id.startsWith(directory))
-      ? {
-          code: source.replace(
-            "from 'react-native'",
-            `from '${resolvePath('./scaledText.js')}'`,
-          ),
-          map: null,
-        }
-      : null,
-};
-
-const PLUGINS = [reactNativeSyntaxPlugin, checkedStatePlugin];
-
 export default defineConfig(({mode}) => {
   const define = {
     global: 'globalThis',
     __DEV__: String(mode === 'development'),
   };
   return {
-    root: resolvePath('.'),
+    root: fileURLToPath(new URL('.', import.meta.url)),
     cacheDir: '../../node_modules/.cache/vite',
-    plugins: [scaledTextPlugin, ...PLUGINS],
+    plugins: [reactNativeSyntaxPlugin],
     define,
     resolve: {
       alias: {'react-native': 'react-native-web'},
@@ -102,7 +60,7 @@ export default defineConfig(({mode}) => {
       include: ['pdfjs-dist'],
       rolldownOptions: {
         moduleTypes: {'.js': 'jsx'},
-        plugins: PLUGINS,
+        plugins: [reactNativeSyntaxPlugin],
         resolve: {extensions: EXTENSIONS},
         transform: {define},
       },
