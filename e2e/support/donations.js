@@ -17,7 +17,11 @@ async function openHostedPage(page, testId) {
 async function submitHostedPage(hostedPage, buttonName) {
   await hostedPage.getByRole('button', {name: buttonName}).click();
   await hostedPage.waitForURL('**/donations/return', {waitUntil: 'commit'});
-  await hostedPage.close();
+  // The page navigates to keviut://, which can cancel a close requested from outside it.
+  await Promise.all([
+    hostedPage.waitForEvent('close'),
+    hostedPage.evaluate(() => setInterval(() => window.close(), 100)),
+  ]);
 }
 
 module.exports = {fillDonationForm, openHostedPage, submitHostedPage};
