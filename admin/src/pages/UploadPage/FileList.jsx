@@ -2,9 +2,7 @@ import {Box} from '@mui/material';
 import {useVirtualizer} from '@tanstack/react-virtual';
 import {useRef} from 'react';
 
-import FileRow from './FileRow';
-
-const ROW_HEIGHT = 52;
+import FileRow, {ROW_HEIGHT} from './FileRow';
 
 /** Renders only the visible rows, since a whole Talmud is thousands of files. */
 export default function FileList({rows, ...rowProps}) {
@@ -40,12 +38,7 @@ export default function FileList({rows, ...rowProps}) {
           <FileRow
             key={rows[index].name}
             row={rows[index]}
-            style={{
-              position: 'absolute',
-              top: start,
-              insetInline: 0,
-              height: ROW_HEIGHT,
-            }}
+            top={start}
             {...rowProps}
           />
         ))}

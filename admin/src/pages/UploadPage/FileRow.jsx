@@ -6,7 +6,7 @@ import {
   LinearProgress,
   Typography,
 } from '@mui/material';
-import {Fragment} from 'react';
+import {Fragment, memo} from 'react';
 
 import {formatBytes} from '../../../../logic/format';
 import {FILE_EXTENSIONS} from '../../api/uploadFile';
@@ -23,7 +23,12 @@ const STATE_CHIPS = {
   skipped: {label: 'כבר קיים בשרת', tone: 'positive'},
 };
 
+export const ROW_HEIGHT = 52;
+
 const ROW_STYLE = {
+  position: 'absolute',
+  insetInline: 0,
+  height: ROW_HEIGHT,
   display: 'grid',
   gridTemplateColumns:
     'minmax(0, 3fr) 72px minmax(0, 3fr) minmax(0, 3fr) 236px',
@@ -75,11 +80,11 @@ function RowStatus({row}) {
   );
 }
 
-export default function FileRow({row, queue, onPickUnit, style}) {
+function FileRow({row, queue, onPickUnit, top}) {
   const isEditable = ['idle', 'failed'].includes(row.phase);
 
   return (
-    <Box role="listitem" aria-label={row.name} style={style} sx={ROW_STYLE}>
+    <Box role="listitem" aria-label={row.name} style={{top}} sx={ROW_STYLE}>
       <Typography variant="body2" noWrap title={row.name}>
         {row.name.split('/').map((segment, index) => (
           <Fragment key={index}>
@@ -129,3 +134,6 @@ export default function FileRow({row, queue, onPickUnit, style}) {
     </Box>
   );
 }
+
+// Scrolling renders only the rows that come into view.
+export default memo(FileRow);
