@@ -9,6 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from keviut.autocommit import get_pool_semaphore
 from keviut.database import get_autocommit_engine, get_database_url, open_transaction
 from keviut.redis_client import get_redis
 from keviut.settings import ConfigurationError
@@ -41,6 +42,7 @@ async def close_connections() -> None:
     await get_autocommit_engine().dispose()
     await get_redis().aclose()
     get_autocommit_engine.cache_clear()
+    get_pool_semaphore.cache_clear()
     get_redis.cache_clear()
 
 
