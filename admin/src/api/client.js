@@ -5,6 +5,8 @@ import {getErrorMessage} from '../localization/errorMessages';
 import {getSession} from './session';
 
 export const API_URL = '/api';
+/** The server's limit for `per_page`. */
+export const MAX_PAGE_SIZE = 1000;
 
 /** @type {import('openapi-fetch').Client<import('../../../data/api/schema').paths>} */
 const client = createClient({baseUrl: API_URL});

@@ -1,10 +1,10 @@
 import {SelectInput, useGetList} from 'react-admin';
 
-const MAX_BOOK_COUNT = 1000;
+import {MAX_PAGE_SIZE} from '../api/client';
 
 export function useBooks() {
   return useGetList('books', {
-    pagination: {page: 1, perPage: MAX_BOOK_COUNT},
+    pagination: {page: 1, perPage: MAX_PAGE_SIZE},
     sort: {field: 'order', order: 'ASC'},
   });
 }

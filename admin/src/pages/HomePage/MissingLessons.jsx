@@ -3,7 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import {Link} from 'react-router-dom';
 
 import {formatWeekdayAndCivilDate} from '../../../../logic/dateFormat';
-import {sendRequest} from '../../api/client';
+import {MAX_PAGE_SIZE, sendRequest} from '../../api/client';
 import Panel from '../../components/Panel';
 import SimpleTable from '../../components/SimpleTable';
 import {
@@ -44,7 +44,7 @@ async function fetchMissingLessonsOfSchedule(schedule) {
 
 async function fetchMissingLessons() {
   const {items: schedules} = await sendRequest('GET', '/admin/schedules', {
-    params: {query: {per_page: 1000}},
+    params: {query: {per_page: MAX_PAGE_SIZE}},
   });
   const lessons = await Promise.all(
     schedules.map(fetchMissingLessonsOfSchedule),

@@ -1,9 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 
-import {sendRequest} from '../../api/client';
+import {MAX_PAGE_SIZE, sendRequest} from '../../api/client';
 import {useApiAction} from '../../api/hooks';
-
-const MAX_SCHEDULE_COUNT = 1000;
 
 /**
  * A structural change in two steps: `dryRun.mutate(input)` loads its preview, and
@@ -12,7 +10,7 @@ const MAX_SCHEDULE_COUNT = 1000;
 export function useTreeChange(book, sendChange, onDone) {
   const dryRun = useMutation({
     async mutationFn(input) {
-      const query = {book_id: book.id, per_page: MAX_SCHEDULE_COUNT};
+      const query = {book_id: book.id, per_page: MAX_PAGE_SIZE};
       const [change, {items: schedules}] = await Promise.all([
         sendChange(input, {dry_run: true}),
         sendRequest('GET', '/admin/schedules', {params: {query}}),
