@@ -1,7 +1,7 @@
 import {StyleSheet, Text} from 'react-native';
 
 import {fonts, typography} from '../../styles/tokens';
-import {useTheme} from '../theme';
+import {useThemedStyles} from '../theme';
 
 /** `color` is a token name. `weight` is `semiBold` or `bold`, for the sans-serif styles. */
 function BaseText({
@@ -14,17 +14,17 @@ function BaseText({
   style,
   ...textProps
 }) {
-  const {colors} = useTheme();
+  const colorStyles = useThemedStyles(createColorStyles);
 
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
-        typography[variant],
+        variantStyles[variant],
         isLeftToRight ? styles.leftToRight : styles.rightToLeft,
-        {color: colors[color]},
-        weight && {fontFamily: fonts[weight]},
+        colorStyles[color],
+        weight && styles[weight],
         isCentered && styles.centered,
         style,
       ]}
@@ -67,7 +67,18 @@ export function Caption(props) {
   return <BaseText variant="caption" color="textSecondary" {...props} />;
 }
 
+const variantStyles = StyleSheet.create(typography);
+
+const createColorStyles = (colors) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, {color}]),
+    ),
+  );
+
 const styles = StyleSheet.create({
+  semiBold: {fontFamily: fonts.semiBold},
+  bold: {fontFamily: fonts.bold},
   rightToLeft: {writingDirection: 'rtl'},
   leftToRight: {writingDirection: 'ltr'},
   centered: {textAlign: 'center'},
