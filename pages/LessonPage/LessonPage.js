@@ -110,18 +110,22 @@ function Lesson({unitKey, edition}) {
   );
 }
 
-function PanelContent({page: {unit, content, error, canPlay, isOtherEdition}}) {
-  if (!content && !error) {
-    return <Skeleton height={CONTROLS_SKELETON_HEIGHT} />;
+function PanelContent({page}) {
+  const {unit, lesson, content, error, canPlay, isOtherEdition} = page;
+
+  if (unit && canPlay) {
+    return (
+      <PlayerControls
+        unit={unit}
+        lesson={lesson}
+        isOtherEdition={isOtherEdition}
+      />
+    );
   }
-  return canPlay ? (
-    <PlayerControls
-      unit={unit}
-      lesson={content.lesson}
-      isOtherEdition={isOtherEdition}
-    />
-  ) : (
+  return content || error ? (
     <CompletionButton unit={unit} />
+  ) : (
+    <Skeleton height={CONTROLS_SKELETON_HEIGHT} />
   );
 }
 

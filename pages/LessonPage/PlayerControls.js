@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Chip from '../../components/buttons/Chip';
@@ -18,7 +19,7 @@ import {useLessonTransport} from './useLessonTransport';
 
 const SKIP_BUTTON_PROPS = {size: 48, iconSize: 36};
 
-export default function PlayerControls({unit, lesson, isOtherEdition}) {
+function PlayerControls({unit, lesson, isOtherEdition}) {
   const transport = useLessonTransport(lesson);
 
   return (
@@ -98,6 +99,8 @@ export default function PlayerControls({unit, lesson, isOtherEdition}) {
     </View>
   );
 }
+
+export default memo(PlayerControls);
 
 const styles = StyleSheet.create({
   notice: {

@@ -1,13 +1,14 @@
 import {useCallback, useEffect, useReducer, useState} from 'react';
 
-import {selectUnit} from '../../data/catalog/selectors';
+import {selectLesson, selectUnit} from '../../data/catalog/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {getParentKey} from '../../logic/units';
 
 /**
  * Loads a unit, its neighbours and its lesson. `unit` is undefined until known
- * and null if the key names nothing. It loads again when the network returns,
- * a download finishes or the catalog changes.
+ * and null if the key names nothing. `lesson` is the catalog's until `content`
+ * has loaded. It loads again when the network returns, a download finishes or
+ * the catalog changes.
  */
 export function useLessonContent(unitKey, edition) {
   const {store, catalog, playback} = useCore();
@@ -18,10 +19,12 @@ export function useLessonContent(unitKey, edition) {
   const [{content, error}, setResult] = useState({});
   const [attempt, startAttempt] = useReducer((count) => count + 1, 0);
 
-  const lessonId = content?.lesson?.id;
+  const lesson = useStore((state) =>
+    content ? content.lesson : selectLesson(state, unitKey, edition),
+  );
   const isOnline = useStore((state) => state.device.isOnline);
   const downloadState = useStore(
-    (state) => state.downloads.items[lessonId]?.state,
+    (state) => state.downloads.items[lesson?.id]?.state,
   );
   const branchLessons = useStore(
     (state) => state.catalog.lessonsByBranchKey[getParentKey(unitKey)],
@@ -83,7 +86,17 @@ export function useLessonContent(unitKey, edition) {
     startAttempt();
   }, []);
 
-  return {unit, adjacentUnits, content, error, reload};
+  return {
+    unit,
+    adjacentUnits,
+    lesson,
+    content,
+    hasAudio: content
+      ? Boolean(content.audioUri)
+      : Boolean(lesson) && !error && (isOnline || downloadState === 'done'),
+    error,
+    reload,
+  };
 }
 
 // Losing the network must not close a streamed PDF that is being read.

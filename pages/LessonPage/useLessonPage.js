@@ -57,11 +57,8 @@ export function useLessonPage(unitKey, routeEdition) {
       routeEdition ?? playingEdition ?? tracks.getEdition(getBookKey(unitKey))
     );
   });
-  const {unit, adjacentUnits, content, error, reload} = useLessonContent(
-    unitKey,
-    edition,
-  );
-  const lesson = content?.lesson;
+  const {unit, adjacentUnits, lesson, content, hasAudio, error, reload} =
+    useLessonContent(unitKey, edition);
 
   // A failure belongs to one load, so the PDF is tried again after the next.
   const [documentFailure, setDocumentFailure] = useState({});
@@ -112,13 +109,13 @@ export function useLessonPage(unitKey, routeEdition) {
   return {
     unit,
     adjacentUnits,
+    lesson,
     content,
     error,
     edition,
     subtitle: [sourceName, editionName].filter(Boolean).join(' · '),
     isOtherEdition: Boolean(lesson) && lesson.edition !== edition,
-    canPlay:
-      hasDocument || Boolean(content?.audioUri) || (isInPlayer && isPlaying),
+    canPlay: hasDocument || hasAudio || (isInPlayer && isPlaying),
     isAnotherLessonPlaying:
       isPlaying && (lesson ? !isInPlayer : playingUnitKey !== unitKey),
     hasDocument,

@@ -11,6 +11,7 @@ import {
   createPlayingCore,
   getCompletions,
   getPlayback,
+  UNIT_KEY,
 } from './playbackSupport';
 import {renderLesson} from './viewSupport';
 
@@ -78,6 +79,31 @@ describe('controls', () => {
         url: 'https://api.example.org/learn/bavli/temurah/21',
       },
     ]);
+  });
+});
+
+describe('while the saved files are being checked', () => {
+  async function createCoreWithPendingCheck() {
+    const core = await createTestCore();
+    await core.catalog.getLesson(UNIT_KEY);
+    jest
+      .spyOn(core.downloads, 'getLocalUris')
+      .mockReturnValue(new Promise(() => {}));
+    return core;
+  }
+
+  test('a cached lesson already has its controls', async () => {
+    await renderLesson(await createCoreWithPendingCheck());
+
+    expect(screen.getByTestId('lesson.play')).toBeOnTheScreen();
+  });
+
+  test('a lesson that is not downloaded has no controls offline', async () => {
+    const core = await createCoreWithPendingCheck();
+    core.services.network.setState({isOnline: false});
+    await renderLesson(core);
+
+    expect(screen.queryByTestId('lesson.play')).toBeNull();
   });
 });
 
