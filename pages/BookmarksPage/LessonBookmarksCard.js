@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import BookCover from '../../components/BookCover';
@@ -15,7 +15,7 @@ import {getTranslation} from '../../logic/localization/localization';
 import {getBookKey} from '../../logic/units';
 import {spacing} from '../../styles/tokens';
 
-export default function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
+function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
   const unitKey = bookmarks[0].unit_key;
   const bookKey = getBookKey(unitKey);
   const {catalog} = useCore();
@@ -24,7 +24,9 @@ export default function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
 
   // Offline, a unit that is not cached is listed under its book's title.
   useCatalogLoad(
-    useCallback(() => catalog.getUnit(unitKey), [catalog, unitKey]),
+    useCallback(async () => {
+      await catalog.getUnit(unitKey);
+    }, [catalog, unitKey]),
   );
 
   return (
@@ -62,6 +64,8 @@ export default function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
     </Card>
   );
 }
+
+export default memo(LessonBookmarksCard);
 
 const styles = StyleSheet.create({
   card: {marginHorizontal: spacing.lg, marginBottom: spacing.md},
