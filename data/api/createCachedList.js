@@ -12,11 +12,20 @@ export function createCachedList({api, storage, slice, name, path, isItem}) {
     slice.set({[name]: {...getList(), ...changes}});
   let latestRefreshNumber = 0;
 
-  async function restoreItems() {
+  /** Provides the cached items, unless the list has items by then. Never rejects. */
+  async function restore() {
     const items = await cache.read();
-    if (getList().items === null) {
-      updateList({items, error: null});
+    if (items !== null && getList().items === null) {
+      updateList({items});
     }
+  }
+
+  // An unchanged list keeps its identity, so that its rows do not render again.
+  function reuseEqualItems(items) {
+    const currentItems = getList().items;
+    return JSON.stringify(items) === JSON.stringify(currentItems)
+      ? currentItems
+      : items;
   }
 
   /** Never rejects. An older response does not replace a newer one. */
@@ -24,10 +33,11 @@ export function createCachedList({api, storage, slice, name, path, isItem}) {
     latestRefreshNumber += 1;
     const refreshNumber = latestRefreshNumber;
     if (getList().items === null) {
-      await restoreItems();
+      updateList({error: null});
+      await restore();
     }
     const changes = await api.anonymous.GET(path).then(
-      (items) => ({items, error: null}),
+      (items) => ({items: reuseEqualItems(items), error: null}),
       (error) => ({error}),
     );
     if (refreshNumber === latestRefreshNumber) {
@@ -43,5 +53,5 @@ export function createCachedList({api, storage, slice, name, path, isItem}) {
   }
 
   clear();
-  return {refresh, clear};
+  return {restore, refresh, clear};
 }

@@ -22,6 +22,7 @@ export function createCommunityController({
   storage,
   api,
   analytics,
+  records,
 }) {
   const {location} = services;
   const slice = createSlice(store, 'community', {
@@ -104,7 +105,15 @@ export function createCommunityController({
     slice.set(await storage.read(STORAGE_KEY, isPreferences).catch(() => null));
   }
 
+  // After the learner's own records, which Today needs first.
+  async function restoreLists() {
+    await records.waitUntilLoaded();
+    await Promise.all(lists.map((list) => list.restore()));
+  }
+
   function start() {
+    // After a failure, opening the page restores the lists.
+    restoreLists().catch(console.warn);
     unsubscribe = store.subscribe(
       ({device}) => device.isForeground && device.isOnline,
       (canRefresh) => canRefresh && refresh(),

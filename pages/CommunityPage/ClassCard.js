@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Card from '../../components/layout/Card';
@@ -8,7 +9,7 @@ import {getShortWeekdayName} from '../../logic/dateFormat';
 import {radii, spacing} from '../../styles/tokens';
 import {formatAddress, formatDistance} from './classText';
 
-export default function ClassCard({item, onPress}) {
+function ClassCard({item, onSelect}) {
   const styles = useThemedStyles(createStyles);
   const distance =
     item.distanceMeters === undefined
@@ -45,12 +46,14 @@ export default function ClassCard({item, onPress}) {
           distance && <Caption weight="semiBold">{distance}</Caption>
         }
         hasChevron={distance === null}
-        onPress={onPress}
+        onPress={() => onSelect(item)}
         style={styles.row}
       />
     </Card>
   );
 }
+
+export default memo(ClassCard);
 
 const createStyles = (colors) =>
   StyleSheet.create({

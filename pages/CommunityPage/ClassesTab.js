@@ -24,7 +24,7 @@ export default function ClassesTab() {
         orderKey={`${areaName}/${tab.isAwaitingPosition}`}
         emptyIcon="map-marker-outline"
         renderCard={(item) => (
-          <ClassCard item={item} onPress={() => tab.setSelectedClass(item)} />
+          <ClassCard item={item} onSelect={tab.setSelectedClass} />
         )}
         header={
           <>

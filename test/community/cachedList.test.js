@@ -58,3 +58,25 @@ test('nothing is requested before the page is opened', async () => {
   await core.community.refresh();
   expect(core.services.server.requests).toHaveLength(requestCount);
 });
+
+test('a cached list is in the store before the page is opened', async () => {
+  const core = await createTestCore();
+  const memberships = [{id: '1', title_he: 'חבורה', description_he: ''}];
+  core.services.server.on('GET /memberships', () => memberships);
+  await core.community.openLists();
+
+  const restartedCore = await restartTestCore(core);
+
+  expect(getMemberships(restartedCore)).toEqual(memberships);
+});
+
+test('a refresh with equal items keeps their identity', async () => {
+  const core = await createTestCore();
+  core.services.server.on('GET /memberships', () => [{id: '1'}]);
+  await core.community.openLists();
+  const firstItems = getMemberships(core);
+
+  await core.community.refresh();
+
+  expect(getMemberships(core)).toBe(firstItems);
+});
