@@ -1,7 +1,5 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import Chip from '../../components/buttons/Chip';
 import IconButton from '../../components/buttons/IconButton';
@@ -15,6 +13,7 @@ import {useIsLargeText} from '../../components/useIsLargeText';
 import {getTranslation} from '../../logic/localization/localization';
 import {preventLoneNumeral} from '../../logic/units';
 import {radii, spacing} from '../../styles/tokens';
+import SwipeToDelete from './SwipeToDelete';
 import {useDownloadRow} from './useDownloadRow';
 
 export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
@@ -28,15 +27,11 @@ export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
       testID={`downloads.row.${item.unitKey}`}
       style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
-      <Swipeable
+      <SwipeToDelete
         // A recycled row must not inherit another item's open state.
         key={item.id}
-        overshootLeft={false}
-        // Swipeable's sides are physical: left is the end of the row.
-        renderLeftActions={(progress) => (
-          <SwipeAction progress={progress} onPress={row.removeItem} />
-        )}
-        childrenContainerStyle={styles.row}>
+        onDelete={row.removeItem}
+        style={styles.row}>
         <Touchable
           aria-label={`${title}, ${subtitle}`}
           accessibilityActions={[{name: 'delete', label: removeLabel}]}
@@ -63,7 +58,7 @@ export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
         ) : (
           <StatusIndicator row={row} />
         )}
-      </Swipeable>
+      </SwipeToDelete>
     </View>
   );
 });
@@ -98,31 +93,6 @@ function StatusIndicator({row: {title, status, retryItem}}) {
   );
 }
 
-// Screen readers and keyboards use the row's own action or the edit mode instead.
-function SwipeAction({progress, onPress}) {
-  const styles = useThemedStyles(createStyles);
-  // A closed row's rounded corner would otherwise show an edge of the action.
-  const visibilityStyle = useAnimatedStyle(() => ({
-    opacity: progress.value > 0 ? 1 : 0,
-  }));
-
-  return (
-    <Animated.View style={visibilityStyle}>
-      <Touchable
-        testID="downloads.swipeDelete"
-        aria-hidden
-        tabIndex={-1}
-        onPress={onPress}
-        style={styles.swipeAction}>
-        <Icon name="trash-can-outline" color="onError" />
-        <Caption weight="bold" color="onError">
-          {getTranslation('common.delete')}
-        </Caption>
-      </Touchable>
-    </Animated.View>
-  );
-}
-
 const createStyles = (colors) =>
   StyleSheet.create({
     segment: {overflow: 'hidden', backgroundColor: colors.surface},
@@ -141,12 +111,4 @@ const createStyles = (colors) =>
     texts: {flex: 1, paddingStart: spacing.lg, paddingVertical: spacing.md},
     // As tall as the caption that it replaces.
     bar: {marginVertical: 7},
-    swipeAction: {
-      flex: 1,
-      minWidth: 88,
-      alignItems: 'center',
-      justifyContent: 'center',
-      paddingHorizontal: spacing.sm,
-      backgroundColor: colors.error,
-    },
   });
