@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
@@ -26,7 +26,7 @@ const validate = createValidator(
   LIMITS,
 );
 
-export default function AmountPicker({control}) {
+function AmountPicker({control}) {
   const {field, fieldState} = useController({
     control,
     name: 'amount',
@@ -91,6 +91,8 @@ export default function AmountPicker({control}) {
     </>
   );
 }
+
+export default memo(AmountPicker);
 
 function AmountOption({label, isSelected, ...touchableProps}) {
   const {colors} = useTheme();

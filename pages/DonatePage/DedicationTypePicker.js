@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {RadioGroup} from 'react-native-radio-buttons-group';
@@ -10,7 +11,7 @@ import {DEDICATION_TYPES} from '../../logic/donation';
 import {getTranslation} from '../../logic/localization/localization';
 import {radii, spacing} from '../../styles/tokens';
 
-export default function DedicationTypePicker({control}) {
+function DedicationTypePicker({control}) {
   const styles = useThemedStyles(createStyles);
   const {field} = useController({control, name: 'type'});
 
@@ -53,6 +54,8 @@ export default function DedicationTypePicker({control}) {
     />
   );
 }
+
+export default memo(DedicationTypePicker);
 
 const createStyles = (colors) =>
   StyleSheet.create({

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {createValidator} from '../../components/inputs/createValidator';
@@ -11,7 +12,7 @@ import {
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 
-export default function ReceiptFields({control, setFocus}) {
+function ReceiptFields({control, setFocus}) {
   function getFieldProps(name, getErrorCode) {
     return {
       control,
@@ -54,6 +55,8 @@ export default function ReceiptFields({control, setFocus}) {
     </>
   );
 }
+
+export default memo(ReceiptFields);
 
 const styles = StyleSheet.create({
   title: {marginTop: spacing.md, marginBottom: -spacing.xs},
