@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/Icon';
 import {NameText} from '../../components/text/Text';
 import {useThemedStyles} from '../../components/theme';
@@ -30,15 +31,17 @@ function getTextColor({isCompleted, isToday, isSelected}) {
 
 /**
  * Each state of a leaf has a shape as well as a colour: a badge,
- * a ring or a rounder outline.
+ * a ring or a rounder outline. With `onPress` the cell is a control.
  */
-export default function LeafCell({text, ...leafState}) {
+export default function LeafCell({text, leafState, ...containerProps}) {
   const styles = useThemedStyles(createStyles);
   const {isCompleted, isPartial, isToday, isDownloaded, isSelected} = leafState;
   const color = getTextColor(leafState);
+  const Container = containerProps.onPress ? Touchable : View;
 
   return (
-    <View
+    <Container
+      {...containerProps}
       style={[
         styles.cell,
         isPartial && styles.partial,
@@ -73,14 +76,14 @@ export default function LeafCell({text, ...leafState}) {
           style={[styles.todayRing, isCompleted && styles.completedTodayRing]}
         />
       )}
-    </View>
+    </Container>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
     cell: {
-      flexGrow: 1,
+      flex: 1,
       minHeight: 46,
       justifyContent: 'center',
       borderRadius: CELL_RADIUS,

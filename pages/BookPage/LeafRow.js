@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import Touchable from '../../components/buttons/Touchable';
 import {formatCellText, formatLeafName} from '../../logic/bookRows';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
@@ -26,7 +25,7 @@ function LeafRow({row, columnCount, getLeafState, onPress, onShowActions}) {
     }
     const leafState = getLeafState(leaf);
     return (
-      <Touchable
+      <LeafCell
         // Keyed by column, so that the list can recycle the row's views.
         key={index}
         testID={`book.unit.${leaf.key}`}
@@ -35,12 +34,9 @@ function LeafRow({row, columnCount, getLeafState, onPress, onShowActions}) {
         onAccessibilityAction={() => onShowActions(leaf)}
         onPress={() => onPress(leaf)}
         onLongPress={() => onShowActions(leaf)}
-        style={styles.column}>
-        <LeafCell
-          text={row.type === 'grid' ? formatCellText(leaf) : leaf.label_he}
-          {...leafState}
-        />
-      </Touchable>
+        text={row.type === 'grid' ? formatCellText(leaf) : leaf.label_he}
+        leafState={leafState}
+      />
     );
   }
 

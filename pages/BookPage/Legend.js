@@ -18,7 +18,7 @@ export default function Legend() {
             <View style={styles.cell}>
               <LeafCell
                 text={getTranslation('book.legendCell')}
-                {...{[name]: true}}
+                leafState={{[name]: true}}
               />
             </View>
             <Caption isCentered>
@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
   divider: {marginVertical: spacing.sm},
   legend: {flexDirection: 'row', gap: spacing.xs, padding: spacing.sm},
   entry: {flex: 1, alignItems: 'center', gap: spacing.xs},
-  cell: {width: 48},
+  cell: {width: 48, flexDirection: 'row'},
   hint: {paddingHorizontal: spacing.lg},
 });
