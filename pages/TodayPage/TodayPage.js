@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {RefreshControl} from 'react-native';
 
 import Button from '../../components/buttons/Button';
@@ -63,6 +63,8 @@ export default function TodayPage() {
 
 function TodayContent({page}) {
   const openPage = useOpenPage();
+  // The backlog scans every day since the follow began, so it waits for the cards' frame.
+  const isBacklogShown = useDeferredValue(true, false) && page.dayOffset === 0;
 
   if (page.catalogStatus === 'loading') {
     return (
@@ -91,7 +93,7 @@ function TodayContent({page}) {
           onRetry={page.refreshPage}
         />
       ))}
-      {page.dayOffset === 0 && <BacklogSection today={page.today} />}
+      {isBacklogShown && <BacklogSection today={page.today} />}
       <Button
         testID="today.addTrack"
         variant="text"
