@@ -9,7 +9,6 @@ import structlog
 from fastapi import APIRouter, Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
-from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from keviut.accounts.dependencies import require_editor
 from keviut.accounts.router import router as accounts_router
@@ -28,6 +27,7 @@ from keviut.errors import ERROR_RESPONSES, register_error_handlers
 from keviut.health import router as health_router
 from keviut.live.router import router as live_router
 from keviut.logs import RequestLogMiddleware, configure_logging
+from keviut.media.files import CONTENT_TYPES_BY_EXTENSION
 from keviut.media.router import router as media_router
 from keviut.openapi import Api
 from keviut.progress.router import router as progress_router
@@ -108,7 +108,8 @@ def create_app() -> FastAPI:
         GZipMiddleware,
         compresslevel=4,
         minimum_size=1024,
-        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+        # The only binary responses. Starlette processes this tuple on every request.
+        exclude_content_types=tuple(CONTENT_TYPES_BY_EXTENSION.values()),
     )
     if settings.cors_origin_regex:
         app.add_middleware(
