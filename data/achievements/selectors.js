@@ -107,17 +107,24 @@ export function selectCelebration(state) {
   return completion?.completed ? celebration : null;
 }
 
-/** Returns the keys of the units that were listened to and have no completion. */
+/** Returns the keys of the book's units that were listened to and have no completion. */
 export const selectPartialUnitKeys = createSelector(
-  [(state) => state.records.progressEntries, selectCompletionsByUnitKey],
-  (progressEntries, completionsByUnitKey) =>
-    new Set(
-      [...progressEntries.values()]
-        .filter(
-          (entry) =>
-            entry.listened_seconds > 0 &&
-            !completionsByUnitKey.has(entry.unit_key),
-        )
-        .map((entry) => entry.unit_key),
-    ),
+  [
+    (state) => state.records.progressEntries,
+    selectCompletionsByUnitKey,
+    (_, bookKey) => `${bookKey}/`,
+  ],
+  (progressEntries, completionsByUnitKey, keyPrefix) => {
+    const unitKeys = new Set();
+    progressEntries.forEach(({unit_key, listened_seconds}) => {
+      if (
+        listened_seconds > 0 &&
+        unit_key.startsWith(keyPrefix) &&
+        !completionsByUnitKey.has(unit_key)
+      ) {
+        unitKeys.add(unit_key);
+      }
+    });
+    return unitKeys;
+  },
 );

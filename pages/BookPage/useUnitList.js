@@ -43,7 +43,9 @@ function useColumnCount(outline, leavesByBranchKey) {
 /** Returns `getLeafState(leaf)`, whose identity changes with any of its flags. */
 function useLeafState({outline, todayUnits, range: {firstSeq, lastSeq}}) {
   const completionsByUnitKey = useStore(selectCompletionsByUnitKey);
-  const partialUnitKeys = useStore(useShallow(selectPartialUnitKeys));
+  const partialUnitKeys = useStore(
+    useShallow((state) => selectPartialUnitKeys(state, outline[0].key)),
+  );
   const downloadedUnitKeys = useStore(
     useShallow((state) =>
       selectDownloadedUnitKeys(state, selectEdition(state, outline[0].key)),
