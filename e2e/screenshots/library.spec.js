@@ -77,6 +77,18 @@ test('an empty catalog', async ({app, page}) => {
   await captureScreenshots(page, 'book/not-found');
 });
 
+test('the follow sheet after a failed load', async ({app, page}) => {
+  await app.launch();
+  await app.openPage('Book', {bookKey: 'bavli'});
+  await expect(page.getByTestId('book.chooseTrack')).toBeVisible();
+  await app.run(({core}) => {
+    core.catalog.loadBook = () => Promise.reject(new Error('Load failed'));
+  });
+  await page.getByTestId('book.chooseTrack').click();
+  await expect(page.getByRole('button', {name: 'ניסיון נוסף'})).toBeVisible();
+  await captureScreenshots(page, 'book/follow-error');
+});
+
 test('a followed book and its sheets', async ({app, page}) => {
   await app.launch();
   await saveStudyHistory(app, {dayCount: 400});

@@ -94,6 +94,18 @@ test('lesson sheets', async ({app, page}) => {
   await captureSheet(page, 'lesson.mark', 'player/completion');
 });
 
+test('bookmarks while the records load', async ({app, page}) => {
+  await app.launch();
+  await app.run(({core}) => {
+    core.records.waitUntilLoaded = () => new Promise(() => {});
+  });
+  await app.openPage('Bookmarks');
+  await expect(
+    page.getByTestId('bookmarks').getByRole('progressbar').first(),
+  ).toBeVisible();
+  await captureScreenshots(page, 'bookmarks/loading');
+});
+
 test('bookmarks', async ({app, page}) => {
   await app.launch();
   await app.openPage('Bookmarks');
