@@ -16,7 +16,13 @@ import {radii, spacing} from '../../styles/tokens';
 import SwipeToDelete from './SwipeToDelete';
 import {useDownloadRow} from './useDownloadRow';
 
-export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
+export default memo(function DownloadRow({
+  item,
+  isFirst,
+  isLast,
+  isEditing,
+  isSwipeable,
+}) {
   const styles = useThemedStyles(createStyles);
   const row = useDownloadRow(item);
   const {title, subtitle, status} = row;
@@ -30,6 +36,7 @@ export default memo(function DownloadRow({item, isFirst, isLast, isEditing}) {
       <SwipeToDelete
         // A recycled row must not inherit another item's open state.
         key={item.id}
+        isSwipeable={isSwipeable}
         onDelete={row.removeItem}
         style={styles.row}>
         <Touchable

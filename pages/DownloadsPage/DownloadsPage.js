@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Button from '../../components/buttons/Button';
@@ -44,6 +45,8 @@ export default function DownloadsPage() {
 
 function DownloadList({page}) {
   const {items, isEditing} = page;
+  // The swipe gesture doubles a row's mount time, so the first frame omits it.
+  const isSwipeable = useDeferredValue(true, false);
 
   return (
     <FlashList
@@ -60,6 +63,7 @@ function DownloadList({page}) {
           isFirst={index === 0}
           isLast={index === items.length - 1}
           isEditing={isEditing}
+          isSwipeable={isSwipeable}
         />
       )}
     />

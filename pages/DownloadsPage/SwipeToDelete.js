@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
@@ -11,10 +10,12 @@ import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 
 /** A row that a swipe moves aside to reveal its delete button. */
-export default function SwipeToDelete({onDelete, style, children}) {
-  // Swipeable doubles a row's mount time, so it mounts after the row is drawn.
-  const isSwipeable = useDeferredValue(true, false);
-
+export default function SwipeToDelete({
+  isSwipeable,
+  onDelete,
+  style,
+  children,
+}) {
   if (!isSwipeable) {
     return <View style={style}>{children}</View>;
   }
