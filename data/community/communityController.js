@@ -112,8 +112,10 @@ export function createCommunityController({
   }
 
   function start() {
-    // After a failure, opening the page restores the lists.
-    restoreLists().catch(console.warn);
+    // Otherwise, and after a failure, opening the page restores the lists.
+    if (store.getState().device.isForeground) {
+      restoreLists().catch(console.warn);
+    }
     unsubscribe = store.subscribe(
       ({device}) => device.isForeground && device.isOnline,
       (canRefresh) => canRefresh && refresh(),
