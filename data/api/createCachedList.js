@@ -12,7 +12,7 @@ export function createCachedList({api, storage, slice, name, path, isItem}) {
     slice.set({[name]: {...getList(), ...changes}});
   let latestRefreshNumber = 0;
 
-  /** Provides the cached items, unless the list has items by then. Never rejects. */
+  /** Sets `items` from the cache if it is still null. Never rejects. */
   async function restore() {
     const items = await cache.read();
     if (items !== null && getList().items === null) {

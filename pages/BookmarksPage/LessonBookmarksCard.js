@@ -23,6 +23,7 @@ function LessonBookmarksCard({bookmarks, onPlay, onEdit}) {
   const bookTitle = useStore((state) => selectBook(state, bookKey)?.title_he);
 
   // Offline, a unit that is not cached is listed under its book's title.
+  // The load has no result, because a result would render the card again.
   useCatalogLoad(
     useCallback(async () => {
       await catalog.getUnit(unitKey);

@@ -86,14 +86,15 @@ export function useLessonContent(unitKey, edition) {
     startAttempt();
   }, []);
 
+  const isAudioExpected =
+    Boolean(lesson) && !error && (isOnline || downloadState === 'done');
+
   return {
     unit,
     adjacentUnits,
     lesson,
     content,
-    hasAudio: content
-      ? Boolean(content.audioUri)
-      : Boolean(lesson) && !error && (isOnline || downloadState === 'done'),
+    hasAudio: content ? Boolean(content.audioUri) : isAudioExpected,
     error,
     reload,
   };
