@@ -67,14 +67,18 @@ export function createRecordsController({store, services, storage, snackbar}) {
     return {userKey: services.createUuid(), isAnonymous: true};
   }
 
+  function saveOwner() {
+    OWNER_KEYS.forEach((key) => writeQueue.enqueue(key, () => owner));
+    slice.set(getState());
+  }
+
   function setOwner(nextOwner, nextRecordSet) {
     if (!owner.isAnonymous) {
       leaveListeners.forEach((listener) => listener());
     }
     owner = nextOwner;
     recordSet = nextRecordSet;
-    OWNER_KEYS.forEach((key) => writeQueue.enqueue(key, () => owner));
-    slice.set(getState());
+    saveOwner();
   }
 
   // A failed read rejects, because a new owner would overwrite the stored one.
@@ -88,7 +92,7 @@ export function createRecordsController({store, services, storage, snackbar}) {
     owner = storedOwners[0] ?? createAnonymousOwner();
     recordSet = createOwnerRecordSet(owner);
     if (storedOwners.length < OWNER_KEYS.length) {
-      setOwner(owner, recordSet);
+      saveOwner();
     }
     await recordSet.loadForFirstRender();
   }

@@ -110,6 +110,24 @@ test("signing in keeps the anonymous learner's edition", async () => {
   expect(core.tracks.getEdition('bavli')).toBe('chavruta');
 });
 
+test.each(['records/owner', 'records/ownerCopy'])(
+  "repairing %s keeps the signed-in learner's edition and donation",
+  async (ownerKey) => {
+    core = await launchSignedInDevice(backend);
+    core.tracks.setEdition('bavli', 'chavruta');
+    serveDonations(core.services.server);
+    await core.donations.submit(DONATION_FORM);
+    await flushAsyncWork();
+    const donationKeys = await core.storage.listKeys('donations/');
+    core.services.keyValueStorage.values.set(ownerKey, '{"userK');
+
+    core = await restartTestCore(await restartTestCore(core));
+
+    expect(core.tracks.getEdition('bavli')).toBe('chavruta');
+    expect(await core.storage.listKeys('donations/')).toEqual(donationKeys);
+  },
+);
+
 test('signing out during playback uploads the latest position', async () => {
   core = await launchSignedInDevice(backend);
   await core.playback.playUnit(UNIT_KEY);
