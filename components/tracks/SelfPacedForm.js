@@ -8,6 +8,7 @@ import Button from '../buttons/Button';
 import SegmentedControl from '../inputs/SegmentedControl';
 import ListRow from '../layout/ListRow';
 import Skeleton from '../Skeleton';
+import ErrorText from '../text/ErrorText';
 import {Caption} from '../text/Text';
 import {useThemedStyles} from '../theme';
 
@@ -37,9 +38,7 @@ export default function SelfPacedForm({form, onPickUnit, onDone}) {
   if (!form.isLoaded || !form.startUnit) {
     return (
       <>
-        <Caption color="error">
-          {getTranslation('tracks.follow.loadFailed')}
-        </Caption>
+        <ErrorText>{getTranslation('tracks.follow.loadFailed')}</ErrorText>
         <Button
           variant="tonal"
           icon="refresh"

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useReducer, useState} from 'react';
 
 import {selectLesson, selectUnit} from '../../data/catalog/selectors';
+import {selectIsLessonDownloaded} from '../../data/downloads/selectors';
 import {useCore, useStore} from '../../data/store/context';
 import {getParentKey} from '../../logic/units';
 
@@ -25,6 +26,9 @@ export function useLessonContent(unitKey, edition) {
   const isOnline = useStore((state) => state.device.isOnline);
   const downloadState = useStore(
     (state) => state.downloads.items[lesson?.id]?.state,
+  );
+  const isDownloaded = useStore((state) =>
+    selectIsLessonDownloaded(state, lesson?.id),
   );
   const branchLessons = useStore(
     (state) => state.catalog.lessonsByBranchKey[getParentKey(unitKey)],
@@ -87,7 +91,7 @@ export function useLessonContent(unitKey, edition) {
   }, []);
 
   const isAudioExpected =
-    Boolean(lesson) && !error && (isOnline || downloadState === 'done');
+    Boolean(lesson) && !error && (isOnline || isDownloaded);
 
   return {
     unit,
