@@ -30,8 +30,8 @@ export function selectUnit(state, unitKey) {
  * Returns the unit's lesson in `edition`, else in another edition; null when none is published;
  * undefined until the branch's lessons are loaded.
  */
-export function selectLesson(state, unitKey, edition) {
-  const branchLessons = state.catalog.lessonsByBranchKey[getParentKey(unitKey)];
+export function findLesson(lessonsByBranchKey, unitKey, edition) {
+  const branchLessons = lessonsByBranchKey[getParentKey(unitKey)];
   if (!branchLessons) {
     return undefined;
   }
@@ -43,4 +43,9 @@ export function selectLesson(state, unitKey, edition) {
     unitLessons[0] ??
     null
   );
+}
+
+/** `findLesson` in the store's catalog. */
+export function selectLesson(state, unitKey, edition) {
+  return findLesson(state.catalog.lessonsByBranchKey, unitKey, edition);
 }

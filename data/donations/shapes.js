@@ -1,7 +1,8 @@
+import {DEDICATION_TYPES} from '../../logic/donation';
 import {isDate, isNumber, isString, objectOf, oneOf} from '../storage/shapes';
 
 const DEDICATION_FIELDS = {
-  type: oneOf('soul', 'healing', 'success'),
+  type: oneOf(...DEDICATION_TYPES),
   name_text: isString,
 };
 

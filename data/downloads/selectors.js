@@ -2,7 +2,7 @@ import memoizeOne from 'memoize-one';
 
 import {isDownloaded, sumFileBytes} from '../../logic/downloads';
 import {getBookKey} from '../../logic/units';
-import {selectLesson} from '../catalog/selectors';
+import {findLesson} from '../catalog/selectors';
 import {selectCompletionsByUnitKey} from '../completions/selectors';
 
 function createItemsSelector(derive) {
@@ -36,11 +36,7 @@ const listDownloadedUnitKeys = memoizeOne(
           isDownloaded(item) &&
           (item.edition === edition ||
             item.id ===
-              selectLesson(
-                {catalog: {lessonsByBranchKey}},
-                item.unitKey,
-                edition,
-              )?.id),
+              findLesson(lessonsByBranchKey, item.unitKey, edition)?.id),
       ),
     ),
 );

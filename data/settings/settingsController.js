@@ -12,6 +12,9 @@ import {createSlice} from '../store/createSlice';
 
 const STORAGE_KEY = 'settings';
 
+export const THEMES = ['automatic', 'light', 'dark'];
+export const REGIONS = ['israel', 'diaspora'];
+
 const DEFAULT_SETTINGS = {
   theme: 'automatic',
   region: 'israel',
@@ -27,8 +30,8 @@ const DEFAULT_SETTINGS = {
 };
 
 const PREDICATES_BY_NAME = {
-  theme: oneOf('automatic', 'light', 'dark'),
-  region: oneOf('israel', 'diaspora'),
+  theme: oneOf(...THEMES),
+  region: oneOf(...REGIONS),
   isRegionOfferAnswered: isBoolean,
   reminderTime: nullable(isTime),
   isReminderSilentOnHolyDays: isBoolean,

@@ -8,6 +8,7 @@ import Page from '../../components/layout/Page';
 import SectionTitle from '../../components/layout/SectionTitle';
 import {Caption} from '../../components/text/Text';
 import {useOpenPage} from '../../components/useOpenPage';
+import {REGIONS, THEMES} from '../../data/settings/settingsController';
 import {getTranslation} from '../../logic/localization/localization';
 import {spacing} from '../../styles/tokens';
 import AccountSection from './AccountSection';
@@ -15,9 +16,6 @@ import ReminderCard from './ReminderCard';
 import StorageLimitRow from './StorageLimitRow';
 import ToggleRow from './ToggleRow';
 import {useSettingsPage} from './useSettingsPage';
-
-const THEMES = ['automatic', 'light', 'dark'];
-const REGIONS = ['israel', 'diaspora'];
 
 export default function SettingsPage() {
   const {settings, update, getToggleProps, getChoiceProps} = useSettingsPage();
