@@ -9,7 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from keviut.autocommit import get_pool_semaphore
+from keviut.autocommit import execute_autocommit, get_pool_semaphore
 from keviut.database import get_autocommit_engine, get_database_url, open_transaction
 from keviut.redis_client import get_redis
 from keviut.settings import ConfigurationError
@@ -25,8 +25,7 @@ def create_database_error(cause: BaseException) -> ConfigurationError:
 
 async def check_database() -> None:
     try:
-        async with get_autocommit_engine().connect() as connection:
-            await connection.execute(text("SELECT 1"))
+        await execute_autocommit(text("SELECT 1"))
     except OperationalError as error:
         raise create_database_error(error.orig or error) from None
 
