@@ -71,7 +71,8 @@ class TreeEdit:
         """Raise an `ApiError` if the modified `root` cannot be saved; otherwise describe it."""
         keys = {node.key for node in self.root.iterate_subtree()}
         if len(keys) > MAX_UNIT_COUNT:
-            raise ApiError(422, "too_many_units", f"A book has at most {MAX_UNIT_COUNT} units")
+            message = f"A book must have fewer than {MAX_UNIT_COUNT} units"
+            raise ApiError(422, "too_many_units", message)
         original_keys = {node.key for node in self.original_nodes.values()}
         leaves = summarize_leaves(self.root)
         if deleted_keys := original_keys - keys:
