@@ -89,13 +89,13 @@ def create_numbered_leaf(parent: Node, leaf_word: str, number: int, last_number:
 
 def find_number_index(parent: Node, number: int) -> int | None:
     """Return the index that keeps the numbered leaves of `parent` in order; None means the end."""
-    result = None
+    insertion_index = None
     for index in reversed(range(len(parent.children))):
         if sibling_number := parent.children[index].number:
             if sibling_number < number:
                 return index + 1
-            result = index
-    return result
+            insertion_index = index
+    return insertion_index
 
 
 def list_covered_numbers(parent: Node) -> set[int]:
@@ -108,7 +108,7 @@ def list_covered_numbers(parent: Node) -> set[int]:
 
 
 async def fetch_unit_rows(session: AsyncSession, book: Book) -> dict[UUID, dict[str, Any]]:
-    statement = select(Unit.__table__).where(Unit.book_id == book.id).order_by(Unit.position)
+    statement = select(Unit.__table__).where(Unit.book_id == book.id)
     return {row["id"]: dict(row) for row in (await session.execute(statement)).mappings()}
 
 

@@ -89,7 +89,7 @@ class TreeImporter:
         self._nodes_by_key: dict[str, Node] = {}
         self._nodes_by_label: dict[Words, list[Node]] = defaultdict(list)
         self._children_by_label: dict[tuple[Node | None, Words], Node] = {}
-        self._last_rows_by_parent: dict[Node, Node] = {}
+        self._last_row_nodes_by_parent: dict[Node, Node] = {}
         self._row_nodes: set[Node] = set()
         for node in root.iterate_subtree():
             self._register(node)
@@ -147,12 +147,13 @@ class TreeImporter:
         if node is None:
             key = create_named_key(parent, row.title_en, self._nodes_by_key)
             node = Node(key, row.label_he, is_leaf=True)
-            previous = self._last_rows_by_parent.get(parent)
-            is_at_end = previous is None or previous is parent.children[-1]
-            index = None if previous is None or is_at_end else parent.children.index(previous) + 1
+            previous = self._last_row_nodes_by_parent.get(parent)
+            index = None
+            if previous is not None and previous is not parent.children[-1]:
+                index = parent.children.index(previous) + 1
             self._insert(parent, node, index, "parent")
         self._row_nodes.add(node)
-        self._last_rows_by_parent[parent] = node
+        self._last_row_nodes_by_parent[parent] = node
         if row.first_number or row.last_number:
             self._add_numbered_leaves(node, row)
 
