@@ -13,7 +13,7 @@ function createEditor(stack) {
 
 /** Calls the API directly, to arrange state. A string `body` is sent as CSV. */
 async function sendApiRequest(stack, token, method, route, body) {
-  const isJson = typeof body === 'object' && !Buffer.isBuffer(body);
+  const isJson = typeof body === 'object';
   const response = await fetch(`${stack.apiUrl}${route}`, {
     method,
     headers: {

@@ -1,7 +1,6 @@
 """Tests run on real PostgreSQL and Redis, in a database and key prefix unique to the run."""
 
 import os
-import socket
 from uuid import uuid4
 
 import hypothesis
@@ -18,6 +17,7 @@ from structlog.testing import capture_logs
 
 from dev.backend.database import create_database, drop_database
 from dev.backend.environment import load_development_settings
+from dev.deployment.processes import find_free_port
 from keviut.app import create_app
 from keviut.connections import close_connections
 from keviut.database import Base, get_engine
@@ -110,9 +110,7 @@ def published_topics(monkeypatch):
 
 @pytest.fixture
 def unused_port():
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        return bound_socket.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 
 import App from '../../App';
@@ -6,7 +6,12 @@ import ErrorBoundary from '../../components/ErrorBoundary';
 import {createCore} from '../../data/createCore';
 import {parseDeepLink} from '../../logic/routes';
 import {createTestCore, createTestServices} from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {
+  pressButton,
+  pressElement,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 
 describe('parseDeepLink', () => {
   test.each([
@@ -43,9 +48,7 @@ test('the snackbar runs its action and closes', async () => {
     core.snackbar.show({message: 'סומן', actionLabel: 'ביטול', onAction}),
   );
 
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByTestId('snackbar.action')),
-  );
+  await pressButton('snackbar.action');
 
   expect(onAction).toHaveBeenCalledTimes(1);
   expect(screen.queryByTestId('snackbar')).toBeNull();
@@ -60,9 +63,7 @@ test('a launch that could not read storage succeeds on retry', async () => {
   const core = createCore(services);
   await renderApp(core);
 
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByRole('button', {name: 'פתיחה מחדש'})),
-  );
+  await pressElement(screen.getByRole('button', {name: 'פתיחה מחדש'}));
 
   expect(screen.getByRole('tab', {name: 'היום'})).toBeSelected();
   core.stop();
@@ -84,9 +85,7 @@ test('the error boundary mounts its children again on request', async () => {
   );
   isBroken = false;
 
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByRole('button', {name: 'פתיחה מחדש'})),
-  );
+  await pressElement(screen.getByRole('button', {name: 'פתיחה מחדש'}));
 
   expect(screen.getByText('recovered')).toBeOnTheScreen();
 });
@@ -103,9 +102,7 @@ test('the link that launched the app opens its lesson', async () => {
 test('an open sheet closes when another page opens', async () => {
   const core = await createTestCore();
   await renderApp(core, 'Settings');
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByTestId('settings.storageLimit')),
-  );
+  await pressButton('settings.storageLimit');
   expect(screen.getByTestId('sheet.close')).toBeOnTheScreen();
 
   await runAndFlush(() => core.pageRequests.open('Today'));

@@ -7,11 +7,8 @@ import {
   publishLesson,
   setNetwork,
 } from '../downloads/downloadsSupport';
-import {
-  createTestCore,
-  flushAsyncWork,
-  restartTestCore,
-} from '../support/createTestCore';
+import {advancePlayback} from '../playback/playbackSupport';
+import {createTestCore, restartTestCore} from '../support/createTestCore';
 import {renderApp} from '../support/renderApp';
 
 const LOCAL_TRACK = {
@@ -28,11 +25,6 @@ const isCompleted = () =>
 async function restartWithoutCache() {
   await core.storage.remove(await core.storage.listKeys('cache/'));
   core = await restartTestCore(core);
-}
-
-async function playSeconds(mediaSeconds) {
-  core.services.audioPlayer.advancePlayback(mediaSeconds);
-  await flushAsyncWork();
 }
 
 beforeEach(async () => {
@@ -90,10 +82,10 @@ describe.each([1200, 300])(
     });
 
     test('it completes at 90% of the saved recording', async () => {
-      await playSeconds(539);
+      await advancePlayback(core, 539);
       expect(isCompleted()).toBe(false);
 
-      await playSeconds(1);
+      await advancePlayback(core, 1);
       expect(isCompleted()).toBe(true);
     });
 

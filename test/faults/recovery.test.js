@@ -1,15 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressElement, renderApp, runAndFlush} from '../support/renderApp';
 import {frozenDevice, launchFrozenDevice} from './frozenDevice';
 import {listRecords} from './storedRecords';
 
 const LEAVES_KEY = 'cache/catalog/leaves/bavli/berakhot';
 
 const pressRecover = () =>
-  runAndFlush(() =>
-    fireEvent.press(screen.getByRole('button', {name: 'פתיחה מחדש'})),
-  );
+  pressElement(screen.getByRole('button', {name: 'פתיחה מחדש'}));
 
 /** Opens Book on cached leaves that have the right shape and contradict their outline. */
 async function crashOnBook({isOnline}) {

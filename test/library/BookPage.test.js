@@ -1,13 +1,17 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {DISMISSAL_DELAY_MS} from '../../components/popups/runAfterDismissal';
 import {selectActiveFollows} from '../../data/tracks/selectors';
 import {createLesson} from '../support/catalogFixture';
 import {createTestCore} from '../support/createTestCore';
-import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
+import {
+  fireTestEvent,
+  pressButton,
+  renderApp,
+  runAndFlush,
+} from '../support/renderApp';
 
-const longPress = (testID) =>
-  runAndFlush(() => fireEvent(screen.getByTestId(testID), 'longPress'));
+const longPress = (testID) => fireTestEvent(testID, 'longPress');
 const getUnitCell = (unitKey) => screen.getByTestId(`book.unit.${unitKey}`);
 const expectCount = (text) =>
   expect(screen.getByTestId('book.count')).toHaveTextContent(text);

@@ -5,7 +5,7 @@ import {
   createTestServices,
   restartTestCore,
 } from '../support/createTestCore';
-import {renderApp, runAndFlush} from '../support/renderApp';
+import {pressButton, renderApp, runAndFlush} from '../support/renderApp';
 
 const typeQuery = (query) =>
   runAndFlush(() =>
@@ -37,9 +37,7 @@ test('a search result opens its unit in one tap, offline after a restart', async
   await renderApp(core, 'Library');
 
   await typeQuery('ברכות יב');
-  await runAndFlush(() =>
-    fireEvent.press(screen.getByTestId('library.result.bavli/berakhot/12')),
-  );
+  await pressButton('library.result.bavli/berakhot/12');
 
   expect(screen.getByTestId('lesson.title')).toHaveTextContent(/ברכות י״ב/);
 });
