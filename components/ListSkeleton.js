@@ -6,7 +6,7 @@ import Card from './layout/Card';
 import Divider from './layout/Divider';
 import Skeleton from './Skeleton';
 
-/** A card of rows that are loading. A screen reader meets it as one element. */
+/** A card of rows that are loading. It is one accessibility element. */
 export default function ListSkeleton({rowCount, hasCovers = false}) {
   return (
     <Card

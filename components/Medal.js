@@ -4,7 +4,7 @@ import Svg, {Circle} from 'react-native-svg';
 import Icon from './Icon';
 import {useTheme} from './theme';
 
-// For each rule, the icons with the least threshold that takes them, highest first.
+// For each rule, `[minThreshold, icon]` pairs in descending order.
 const ICON_TIERS_BY_RULE = {
   streak_n: [
     [365, 'crown'],
@@ -22,7 +22,7 @@ const RING_WIDTH = 2.5;
 
 function getEarnedIcon({rule, threshold}) {
   const [, icon] = ICON_TIERS_BY_RULE[rule].find(
-    ([least]) => threshold >= least,
+    ([minThreshold]) => threshold >= minThreshold,
   );
   return icon;
 }

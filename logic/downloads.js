@@ -70,7 +70,7 @@ export function getItemLesson({id, unitKey, edition, files}) {
   };
 }
 
-/** Rebuilds the item's unit likewise. */
+/** Rebuilds the item's unit, for use without the catalog. */
 export function getItemUnit({unitKey, seq}, title) {
   return {
     key: unitKey,

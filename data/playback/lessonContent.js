@@ -46,7 +46,7 @@ export function createContentLoader({store, api, catalog, tracks, downloads}) {
     );
   }
 
-  /** Like `catalog.getLesson`, with the same exception. */
+  /** Like `catalog.getLesson`, but a downloaded lesson needs neither the cache nor the network. */
   async function loadLesson(unitKey, edition) {
     const items = await listPlayableItems(unitKey);
     const editionItem = items.find((item) => item.edition === edition);
@@ -68,7 +68,7 @@ export function createContentLoader({store, api, catalog, tracks, downloads}) {
   /** @returns {Promise<LessonContent>} */
   async function loadMedia(lesson) {
     const {audioUri, pdfUri, audioFile} = await downloads.getLocalUris(lesson);
-    // The saved recording plays until its replacement arrives, so its own length counts.
+    // The saved recording plays until its replacement arrives, so `audio_seconds` is its duration.
     const isReplaced =
       audioUri && audioFile && audioFile.path !== lesson.audio_path;
     return {

@@ -83,7 +83,7 @@ const COLUMNS_BY_TYPE = Object.fromEntries(
     Object.entries(RECORD_TYPES[type].columns).map(([field, isValid]) => ({
       field,
       isValid,
-      isTime: isValid === isTimestamp,
+      isTimestampColumn: isValid === isTimestamp,
     })),
   ]),
 );
@@ -97,8 +97,8 @@ export function getUpdatedAtMs(record) {
 }
 
 export function encodeRow(type, record) {
-  return COLUMNS_BY_TYPE[type].map(({field, isTime}) =>
-    isTime ? Date.parse(record[field]) : (record[field] ?? null),
+  return COLUMNS_BY_TYPE[type].map(({field, isTimestampColumn}) =>
+    isTimestampColumn ? Date.parse(record[field]) : (record[field] ?? null),
   );
 }
 
@@ -110,12 +110,12 @@ export function decodeRow(type, row) {
   const columns = COLUMNS_BY_TYPE[type];
   const record = {};
   for (let index = 0; index < columns.length; index += 1) {
-    const {field, isValid, isTime} = columns[index];
+    const {field, isValid, isTimestampColumn} = columns[index];
     const value = row[index];
     if (!isValid(value)) {
       return null;
     }
-    record[field] = isTime ? formatTimestamp(value) : value;
+    record[field] = isTimestampColumn ? formatTimestamp(value) : value;
   }
   return record;
 }

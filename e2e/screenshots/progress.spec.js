@@ -9,7 +9,7 @@ test('a new learner, and the first celebration', async ({app, page}) => {
 
   await app.openPage('Book', {bookKey: 'bavli', branchKey: 'bavli/kinnim'});
   await expect(page.getByTestId('book.unit.bavli/kinnim/25')).toBeVisible();
-  // Holds the card on screen for all four images.
+  // Keeps the celebration open until every image is captured.
   await app.run(({core}) => {
     core.achievements.dismissCelebration = () => {};
     core.completions.markBulk(['bavli/kinnim/23', 'bavli/kinnim/24']);

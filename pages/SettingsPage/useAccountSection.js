@@ -10,7 +10,7 @@ export function useAccountSection() {
   // `name` is `signOut`, `discard` or `delete`.
   const [dialog, setDialog] = useState(null);
 
-  // An upload that fails at once would put "discard" under a double tap.
+  // If the upload failed immediately, a double tap would confirm the discard dialog.
   function requestSignOut() {
     const {device, records} = store.getState();
     const canUpload = device.isOnline && status === 'signedIn';

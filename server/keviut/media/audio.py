@@ -54,7 +54,7 @@ def measure_container(container: av.container.InputContainer, path: Path) -> tup
         declared_seconds = (stream.duration or 0) * stream.time_base
         is_truncated = seconds < declared_seconds - DURATION_TOLERANCE_SECONDS
     if is_truncated:
-        raise InvalidMediaError("truncated_file", f"the audio is cut off after {seconds:.0f} s")
+        raise InvalidMediaError("truncated_file", f"the audio is truncated at {seconds:.0f} s")
     return extension, max(1, round(seconds))
 
 

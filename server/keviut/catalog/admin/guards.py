@@ -12,18 +12,18 @@ from keviut.progress.models import ProgressRecord
 
 
 async def check_units_are_deletable(session: AsyncSession, unit_keys: Collection[str]) -> None:
-    studied_key = await session.scalar(
+    key_with_progress = await session.scalar(
         select(ProgressRecord.unit_key)
         .where(equals_any(ProgressRecord.unit_key, unit_keys))
         .limit(1)
     )
-    if studied_key:
-        raise ApiError(409, "unit_has_progress", f"Learners have progress in {studied_key}")
-    recorded_key = await session.scalar(
+    if key_with_progress:
+        raise ApiError(409, "unit_has_progress", f"Learners have progress in {key_with_progress}")
+    key_with_lesson = await session.scalar(
         select(Unit.key).join_from(Lesson, Unit).where(equals_any(Unit.key, unit_keys)).limit(1)
     )
-    if recorded_key:
-        raise ApiError(409, "unit_has_lessons", f"Unit {recorded_key} has a lesson")
+    if key_with_lesson:
+        raise ApiError(409, "unit_has_lessons", f"Unit {key_with_lesson} has a lesson")
 
 
 def check_schedule_range(seq_overrides: Mapping[str, Sequence[int]], unit_count: int) -> None:
